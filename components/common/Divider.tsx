@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useTheme } from "@/context/ThemeContext";
+import { sizes } from "@/theme";
+
+export function Divider(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: sizes.border, backgroundColor: colors.border }} />;
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+
+import { useThemedStyles } from "@/context/ThemeContext";
+import { defineStyles, radii, sizes, spacing } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => <ToastCard {...params} />,
+  error: (params) => <ToastCard {...params} />,
+};
+
+/** Renders the toasts of `useToast`. Mount it last, so that it covers sheets. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.row} />;
+}
+
+function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="alert" aria-hidden={!isVisible} style={styles.card}>
+      {type === "error" ? (
+        <Icon name="alert-circle" color="brandText" />
+      ) : (
+        <Icon name="checkmark-circle" color="success" />
+      )}
+      <AppText variant="label" style={styles.message}>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  card: {
+    maxWidth: "92%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderWidth: sizes.border,
+    borderColor: colors.controlBorder,
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+  },
+  message: { flexShrink: 1 },
+}));

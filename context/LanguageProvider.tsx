@@ -1,0 +1,13 @@
+import { useLocales } from "expo-localization";
+import { useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { I18nextProvider } from "react-i18next";
+
+import { createI18n } from "@/i18n/createI18n";
+import { selectLanguage } from "@/i18n/languages";
+
+/** Provides the translations for the system's language, and follows changes to it. */
+export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
+  const language = selectLanguage(useLocales().map((locale) => locale.languageCode));
+  const i18n = useMemo(() => createI18n(language), [language]);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

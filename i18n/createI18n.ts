@@ -1,0 +1,30 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import "intl-pluralrules";
+
+import { createInstance, type i18n } from "i18next";
+
+import { TRANSLATIONS, type Language } from "@/locales";
+import type { en } from "@/locales/en";
+
+import { DEFAULT_LANGUAGE } from "./languages";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources: Object.fromEntries(
+      Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
+    ),
+    initAsync: false,
+    // React Native renders plain text, so HTML escaping would corrupt titles.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,5 @@
+import { en } from "./en";
+
+export const TRANSLATIONS = { en };
+
+export type Language = keyof typeof TRANSLATIONS;

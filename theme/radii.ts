@@ -1,0 +1,1 @@
+export const radii = { sm: 8, md: 14, lg: 20, xl: 30, round: 999 } as const;
