@@ -1,5 +1,7 @@
 import type { Locale } from "date-fns";
 import { format } from "date-fns/format";
+import { isToday } from "date-fns/isToday";
+import { isYesterday } from "date-fns/isYesterday";
 import { ar } from "date-fns/locale/ar";
 import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
@@ -16,6 +18,7 @@ import { ru } from "date-fns/locale/ru";
 import { tr } from "date-fns/locale/tr";
 import { uk } from "date-fns/locale/uk";
 import { zhCN } from "date-fns/locale/zh-CN";
+import type { TFunction } from "i18next";
 
 import type { Language } from "@/locales";
 
@@ -38,14 +41,16 @@ const DATE_LOCALES = {
   zh: zhCN,
 } satisfies Record<string, Locale>;
 
-export function formatDate(date: Date, language: Language): string {
-  return format(date, "PP", { locale: DATE_LOCALES[language] });
-}
-
-export function formatTime(date: Date, language: Language): string {
-  return format(date, "p", { locale: DATE_LOCALES[language] });
-}
-
 export function formatDateTime(date: Date, language: Language): string {
   return format(date, "PPp", { locale: DATE_LOCALES[language] });
+}
+
+/** Gives the time for a date of today or yesterday, and only the day for any other. */
+export function formatRelativeDate(date: Date, language: Language, t: TFunction): string {
+  const options = { locale: DATE_LOCALES[language] };
+  const time = format(date, "p", options);
+  if (isToday(date)) {
+    return t("library.today", { time });
+  }
+  return isYesterday(date) ? t("library.yesterday", { time }) : format(date, "PP", options);
 }

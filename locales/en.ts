@@ -17,16 +17,15 @@ export const en = {
     searching: "Looking for page",
     steadying: "Hold steady",
     capturing: "Capturing",
-    alreadyScanned: "Ready for the next page",
     framingTip: "Fit the whole page in view",
     shutterTip: "Page not found? Use the shutter button.",
-    rescanTip: "Use the shutter button to scan this page again.",
+    rescanTip: "Show the next page, or use the shutter button.",
     shutter: "Shutter",
     shutterHint: "Scans the page now",
     import: "Import",
     importPhoto: "Import photo",
-    permissionTitle: "Check Braille with your camera",
-    permissionMessage:
+    undeterminedTitle: "Check Braille with your camera",
+    undeterminedMessage:
       "Point the camera at a Braille page and see the print letter above each cell. No internet needed.",
     continue: "Continue",
     deniedTitle: "Camera access is off",
@@ -50,6 +49,7 @@ export const en = {
   library: {
     title: "Library",
     search: "Search titles and text",
+    searchShort: "Search",
     clearSearch: "Clear search",
     scan: "Scan",
     today: "Today, {{time}}",
@@ -81,6 +81,7 @@ export const en = {
     text: "Text",
     showOverlay: "Show letters over Braille",
     brailleExport: "Braille export",
+    exportExample: "This is “{{text}}” in each format.",
     unicode: "Braille characters",
     dots: "Dot numbers",
     appIcon: "App icon",
@@ -105,7 +106,6 @@ export const en = {
     version: "Version {{version}}",
     description:
       "Interline is free. It reads uncontracted Unified English Braille (UEB Grade 1) on single paper pages. Signs and packaging may not be recognised.",
-    credits: "Credits",
     dataCredit:
       "The recognition model learned from these photo sets, resized and with converted labels:",
     fontCredit: "Typefaces and icons:",

@@ -16,6 +16,7 @@ export interface Palette {
   warningText: string;
   warningTint: string;
   success: string;
+  switchThumb: string;
   backdrop: string;
   shadow: string;
 }
@@ -37,6 +38,7 @@ const light: Palette = {
   warningText: "#8A4B00",
   warningTint: "#FEF3DC",
   success: "#15803D",
+  switchThumb: "#FFFFFF",
   backdrop: "#000000",
   shadow: "#00000024",
 };
@@ -56,6 +58,7 @@ const dark: Palette = {
   warningText: "#FBBF24",
   warningTint: "#33290F",
   success: "#4ADE80",
+  switchThumb: "#FFFFFF",
   backdrop: "#000000",
   shadow: "#00000024",
 };

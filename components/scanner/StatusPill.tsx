@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Icon, type IconName } from "@/components/common/Icon";
+import { useAccessibilitySettings } from "@/context/AccessibilityContext";
+import { useThemedStyles } from "@/context/ThemeContext";
+import type { ScannerStatus } from "@/hooks/useScannerGuidance";
+import { defineStyles, radii, spacing } from "@/theme";
+
+import { SteadyRing } from "./SteadyRing";
+
+const STATUS_ICONS: Record<ScannerStatus, IconName> = {
+  searching: "scan-outline",
+  steadying: "hand-left-outline",
+  capturing: "camera-outline",
+};
+
+interface StatusPillProps {
+  status: ScannerStatus;
+  steadySinceMs: number | null;
+}
+
+export function StatusPill({ status, steadySinceMs }: StatusPillProps): ReactElement {
+  const { t } = useTranslation();
+  const { isReduceMotionEnabled } = useAccessibilitySettings();
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.pill}>
+      {steadySinceMs !== null && !isReduceMotionEnabled ? (
+        <SteadyRing steadySinceMs={steadySinceMs} />
+      ) : (
+        <Icon name={STATUS_ICONS[status]} color="brandText" />
+      )}
+      <AppText variant="label" style={styles.label}>
+        {t(`scanner.${status}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  pill: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: 20,
+    paddingVertical: 10,
+    borderRadius: radii.xl,
+    backgroundColor: colors.background,
+  },
+  label: { flexShrink: 1 },
+}));
