@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { AccessibilityActionEvent } from "react-native";
+
+import { BLANK_CELL } from "@/braille/dots";
+import { formatUnicodeLine } from "@/braille/formatBraille";
+import { describeLineCells, getSpokenLine, spellLine } from "@/braille/spokenText";
+import { getLineText } from "@/braille/translateCells";
+import type { CellPosition, SymbolLine } from "@/braille/types";
+import { AppText } from "@/components/common/AppText";
+import { Touchable } from "@/components/common/Touchable";
+import { useThemedStyles } from "@/context/ThemeContext";
+import type { ContentKind } from "@/hooks/useScanExport";
+import { defineStyles, spacing } from "@/theme";
+
+export interface LineRowProps {
+  line: SymbolLine;
+  contentKind: ContentKind;
+  startsParagraph: boolean;
+  onSelect: (position: CellPosition) => void;
+  onSpeak: (text: string) => void;
+}
+
+export function LineRow({
+  line,
+  contentKind,
+  startsParagraph,
+  onSelect,
+  onSpeak,
+}: LineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const isText = contentKind === "text";
+  const content = isText ? getLineText(line) : formatUnicodeLine(line);
+
+  function selectFirstCell(): void {
+    onSelect({ row: line.row, col: line.dots.findIndex((dots) => dots !== BLANK_CELL) });
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === "spellLine") onSpeak(spellLine(line));
+    if (nativeEvent.actionName === "speakCells") onSpeak(describeLineCells(line));
+  }
+
+  return (
+    <Touchable
+      // A line of indicators has no print, so its dots name it.
+      label={isText ? getSpokenLine(line) || describeLineCells(line) : content}
+      hint={t("result.lineHint", { line: line.row + 1 })}
+      accessibilityLanguage="en"
+      accessibilityActions={[
+        { name: "spellLine", label: t("result.spellLine") },
+        { name: "speakCells", label: t("result.speakCells") },
+      ]}
+      onAccessibilityAction={handleAccessibilityAction}
+      onPress={selectFirstCell}
+      style={[styles.row, startsParagraph && styles.paragraphStart]}
+    >
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        isEnglish
+        style={styles.lineNumber}
+      >
+        {line.row + 1}
+      </AppText>
+      <AppText variant={isText ? "scannedText" : "braille"} isEnglish style={styles.content}>
+        {content}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = defineStyles(({ fontScale }) => ({
+  row: {
+    // The platforms' minimum target size. The usual 48 would spread the lines too far apart.
+    minHeight: 44,
+    flexDirection: "row",
+    alignItems: "baseline",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 7,
+  },
+  paragraphStart: { marginTop: spacing.md },
+  lineNumber: { minWidth: 22 * fontScale },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BLANK_CELL } from "@/braille/dots";
+import type { CellPosition } from "@/braille/types";
+import { AppText } from "@/components/common/AppText";
+import { Icon } from "@/components/common/Icon";
+import { Touchable } from "@/components/common/Touchable";
+import { useThemedStyles } from "@/context/ThemeContext";
+import { needsReview } from "@/recognition/review/reviewOrder";
+import type { Cell } from "@/storage/types";
+import { defineStyles, spacing } from "@/theme";
+
+interface ReviewBarProps {
+  cells: readonly Cell[];
+  onSelect: (position: CellPosition) => void;
+}
+
+/** With nothing to check the bar is neutral, never green: a clear cell can still be the wrong one. */
+export function ReviewBar({ cells, onSelect }: ReviewBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const cellsToReview = cells.filter(needsReview);
+  const count = cellsToReview.length;
+  const firstCell = cellsToReview[0] ?? cells.find(({ dots }) => dots !== BLANK_CELL) ?? cells[0];
+  const summary = count > 0 ? t("result.cellsToCheck", { count }) : t("result.noCellsToCheck");
+  const actionColor = count > 0 ? "warningText" : "brandText";
+
+  return (
+    <Touchable
+      label={`${t("result.review")}, ${summary}`}
+      onPress={() => onSelect(firstCell)}
+      style={[styles.bar, count > 0 && styles.warningBar]}
+    >
+      <View style={styles.summary}>
+        {count > 0 && <Icon name="alert-circle-outline" size={20} color="warningText" />}
+        <AppText
+          variant={count > 0 ? "label" : "caption"}
+          color={count > 0 ? "warningText" : "secondaryText"}
+          style={styles.summaryText}
+        >
+          {summary}
+        </AppText>
+      </View>
+      <View style={styles.action}>
+        <AppText variant="label" color={actionColor}>
+          {t("result.review")}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color={actionColor} />
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = defineStyles(({ colors, isLargeText }) => ({
+  bar: {
+    flexDirection: isLargeText ? "column" : "row",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  warningBar: { backgroundColor: colors.warningTint },
+  summary: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  summaryText: { flexShrink: 1 },
+  action: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+
+import { capitalizeFirstLetter, type CellDescription } from "./describeCell";
+
+export function CellReading({ description }: { description: CellDescription }): ReactElement {
+  const { t } = useTranslation();
+  const { print, name, dots, summary } = description;
+  return (
+    <View accessible role="group" aria-label={summary} style={styles.reading}>
+      <AppText variant="caption" color="secondaryText" align="center">
+        {print !== "" && name !== null ? name : t("cell.readAs")}
+      </AppText>
+      <View style={styles.value}>
+        {print === "" ? (
+          <AppText variant="sheetTitle" align="center">
+            {name}
+          </AppText>
+        ) : (
+          <AppText variant="screenTitle" align="center" isEnglish style={styles.print}>
+            {print}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="label" align="center">
+        {capitalizeFirstLetter(dots)}
+      </AppText>
+    </View>
+  );
+}
+
+const PRINT_LINE_HEIGHT = 84;
+
+const styles = StyleSheet.create({
+  reading: { alignSelf: "stretch" },
+  value: { minHeight: PRINT_LINE_HEIGHT, justifyContent: "center" },
+  print: { fontSize: 72, lineHeight: PRINT_LINE_HEIGHT },
+});
