@@ -1,12 +1,14 @@
 import type { ComponentType } from "react";
 import type { StyleProp, View, ViewStyle } from "react-native";
 
-import type { RecognitionServices, Size } from "@/recognition/types";
+import type { RecognitionServices, RotationDegrees, Size } from "@/recognition/types";
 import type { ReportRepository, ScanRepository } from "@/storage/types";
 
 /** A temporary image file from the camera or the picker. Its size may ignore EXIF orientation. */
 export interface Photo extends Size {
   uri: string;
+  /** A clockwise rotation that `readJpeg` applies after the EXIF orientation. */
+  rotationDegrees?: RotationDegrees;
 }
 
 export interface PhotoService {
@@ -84,7 +86,7 @@ export interface SharedFile {
 /** Both methods reject if the share sheet is unavailable. */
 export interface SharingService {
   shareFile(file: SharedFile): Promise<void>;
-  /** Opens one share sheet for all `files`. Resolves to false if the user dismisses it. */
+  /** Opens one share sheet for all `files`. Resolves to false if it is known to be dismissed. */
   shareFiles(files: SharedFile[]): Promise<boolean>;
 }
 
