@@ -1,0 +1,8 @@
+module.exports = {
+  rootDir: "..",
+  roots: ["<rootDir>/e2e"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  globalSetup: "<rootDir>/e2e/support/globalSetup.ts",
+  globalTeardown: "<rootDir>/e2e/support/globalTeardown.ts",
+  testTimeout: 300_000,
+};
