@@ -12,7 +12,7 @@ const LAYERS = [
   ["stores", "context", "hooks"],
   ["components", "app"],
   ["index.ts"],
-  ["dev", "e2e", "scripts"],
+  ["dev", "e2e", "plugins", "scripts"],
 ];
 
 const layerZones = LAYERS.slice(0, -1).map((target, layerIndex) => ({
@@ -20,6 +20,16 @@ const layerZones = LAYERS.slice(0, -1).map((target, layerIndex) => ({
   from: LAYERS.slice(layerIndex + 1).flat(),
   message: "Imports point to lower layers only. See docs/architecture.md.",
 }));
+
+/** Node and Chromium have these, so tests pass, but Hermes and React Native's polyfills do not. */
+const PROPERTIES_MISSING_ON_PHONES = [
+  ...["DisplayNames", "ListFormat", "Locale", "RelativeTimeFormat", "Segmenter"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  { object: "signal", property: "reason" },
+  { property: "throwIfAborted" },
+  { property: "toSorted" },
+];
 
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "android/", "ios/", "dev/public/", "**/expo-env.d.ts"]),
@@ -41,6 +51,18 @@ module.exports = defineConfig([
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: [...TEST_FILES, "dev/**", "e2e/**", "scripts/**"],
+    rules: {
+      "no-restricted-properties": ["error", ...PROPERTIES_MISSING_ON_PHONES],
+      "no-restricted-globals": [
+        "error",
+        ...["Buffer", "crypto", "document", "navigator", "window"],
+        ...["fetch", "WebSocket", "XMLHttpRequest"],
+      ],
     },
   },
   {

@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 const NODE_DIRECTORIES = "braille|recognition|storage|scripts|dev/runtime|dev/fakes";
 
 /** Packages published as ES modules or untranspiled source, beyond those jest-expo lists. */
-const UNTRANSPILED_PACKAGES = "@litertjs|@shopify/react-native-skia|@gorhom";
+const UNTRANSPILED_PACKAGES = "@litertjs|@shopify/react-native-skia|@gorhom|d3-array|internmap";
 
 const sharedOptions = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
