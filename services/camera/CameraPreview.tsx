@@ -20,6 +20,7 @@ export function CameraPreview({ style, onReady, onError }: CameraPreviewProps): 
       ref={cameraRef}
       style={style}
       facing="back"
+      flash="off"
       ratio="4:3"
       animateShutter={false}
       onCameraReady={handleCameraReady}

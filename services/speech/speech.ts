@@ -5,6 +5,8 @@ import type { SpeechOptions, SpeechService } from "@/services/types";
 import { splitIntoUtterances } from "./utterances";
 import { getVoices } from "./voices";
 
+export const START_TIMEOUT_MS = 10_000;
+
 export function createSpeechService(): SpeechService {
   let playback = new AbortController();
 
@@ -49,13 +51,20 @@ function speakUtterance(
   nativeOptions: Speech.SpeechOptions,
   signal: AbortSignal,
 ): Promise<"done" | "stopped"> {
-  return new Promise((resolve, reject) => {
+  let timeoutId: ReturnType<typeof setTimeout>;
+  return new Promise<"done" | "stopped">((resolve, reject) => {
+    // Android calls no callback if its engine has shut down or refuses the utterance.
+    timeoutId = setTimeout(
+      () => reject(new Error(`Speech did not start within ${START_TIMEOUT_MS} ms`)),
+      START_TIMEOUT_MS,
+    );
     signal.onabort = () => resolve("stopped");
     Speech.speak(utterance, {
       ...nativeOptions,
+      onStart: () => clearTimeout(timeoutId),
       onDone: () => resolve("done"),
       onStopped: () => resolve("stopped"),
       onError: reject,
     });
-  });
+  }).finally(() => clearTimeout(timeoutId));
 }
