@@ -20,6 +20,7 @@ module.exports = {
       ...sharedOptions,
       displayName: "node",
       testEnvironment: "node",
+      transform: { "\\.(mjs|[jt]sx?)$": "babel-jest" },
       testMatch: [`<rootDir>/@(${NODE_DIRECTORIES})/**/*.test.ts`],
     },
     {
@@ -28,7 +29,10 @@ module.exports = {
       preset: "jest-expo",
       testEnvironment: "<rootDir>/dev/testing/appEnvironment.js",
       resolver: "react-native-worklets/jest/resolver",
-      transform: { "\\.tflite$": "jest-expo/src/preset/assetFileTransformer.js" },
+      transform: {
+        "\\.mjs$": "babel-jest",
+        "\\.tflite$": "jest-expo/src/preset/assetFileTransformer.js",
+      },
       setupFiles: [
         "react-native-gesture-handler/jestSetup",
         "@shopify/react-native-skia/jestSetup.js",
