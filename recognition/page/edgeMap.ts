@@ -20,7 +20,9 @@ uniform shader frame;
 
 const float PI = 3.14159265;
 const float MIN_CONTRAST = 0.06;
+const float BRIGHTNESS_OFFSET = 0.3; // Keeps noise in dark areas from counting as contrast.
 const float CHROMA_GAIN = 2.5;
+const float PEAK_TOLERANCE = 1.1; // Exact suppression leaves gaps in a diagonal edge.
 const float STEP_RADIUS = 3.0;
 
 // Shadows change mostly luminance, so a change of chroma is better evidence of another material.
@@ -44,24 +46,29 @@ half4 main(float2 position) {
   float3 dx = diagonal + antidiagonal;
   float3 dy = diagonal - antidiagonal;
   float brightness = dot(topLeft + bottomRight, float3(1.0 / 6.0));
-  if (sqrt(dot(dx, dx) + dot(dy, dy)) < MIN_CONTRAST * (brightness + 0.3)) return NO_EDGE;
+  float contrast = sqrt(dot(dx, dx) + dot(dy, dy)) / (brightness + BRIGHTNESS_OFFSET);
+  if (contrast < MIN_CONTRAST) return NO_EDGE;
 
   float angle = 0.5 * atan(2.0 * dot(dx, dy), dot(dx, dx) - dot(dy, dy));
   float2 normal = float2(cos(angle), sin(angle));
   float3 near = getDifference(position, normal);
 
+  // Non-maximum suppression along the normal.
+  float3 center = frame.eval(position).rgb;
+  float limit = PEAK_TOLERANCE * length(near);
+  if (length(weighChroma(frame.eval(position + 2.0 * normal).rgb - center)) > limit) return NO_EDGE;
+  if (length(weighChroma(frame.eval(position - 2.0 * normal).rgb - center)) > limit) return NO_EDGE;
+
   // Print and dots return to the paper's color within the radius. A soft shadow keeps changing.
   float persistence = dot(getDifference(position, STEP_RADIUS * normal), near) / dot(near, near);
   if (!(persistence > 0.4 && persistence < 2.0)) return NO_EDGE;
 
-  if (length(getDifference(position + normal, normal)) > length(near)) return NO_EDGE;
-  if (length(getDifference(position - normal, normal)) > length(near)) return NO_EDGE;
-  return half4(1, fract(angle / PI), 0, 1);
+  return half4(saturate(contrast), fract(angle / PI), 0, 1);
 }`;
 
 /**
- * Marks the sharp steps between two colors in a reduced copy of `frame`. Red is 255 on an edge and
- * 0 elsewhere. Green is the angle of the edge's normal, with 255 for 180°.
+ * Marks the sharp steps between two colors in a reduced copy of `frame`. Red is the contrast of an
+ * edge, and 0 elsewhere. Green is the angle of its normal, with 255 for 180°.
  */
 export function computeEdgeMap(skia: SkiaApi, frame: SkImage): Bitmap {
   return withDisposal((track) => {

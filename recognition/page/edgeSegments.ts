@@ -7,8 +7,14 @@ const MIN_SEGMENT_PIXEL_COUNT = 8;
 const HALF_TURN = 255;
 const MAX_ANGLE_DEVIATION = (20 / 180) * HALF_TURN;
 
+export interface EdgeSegment {
+  points: Point[];
+  /** The mean over its points, from 0 to 1. */
+  contrast: number;
+}
+
 /** Groups the pixels of an edge map into connected runs of about one direction. */
-export function traceEdgeSegments({ pixels, width, height }: Bitmap): Point[][] {
+export function traceEdgeSegments({ pixels, width, height }: Bitmap): EdgeSegment[] {
   const isUnassigned = new Uint8Array(width * height);
   const edgeIndices: number[] = [];
   // The outermost pixels are left out, so every edge pixel has eight neighbors.
@@ -41,14 +47,19 @@ export function traceEdgeSegments({ pixels, width, height }: Bitmap): Point[][] 
     return indices;
   };
 
-  const segments: Point[][] = [];
+  const segments: EdgeSegment[] = [];
   edgeIndices.forEach((seedIndex) => {
     if (isUnassigned[seedIndex] === 0) return;
     const indices = growSegment(seedIndex);
     if (indices.length >= MIN_SEGMENT_PIXEL_COUNT) {
-      segments.push(
-        indices.map((index) => ({ x: (index % width) + 0.5, y: Math.floor(index / width) + 0.5 })),
-      );
+      segments.push({
+        points: indices.map((index) => ({
+          x: (index % width) + 0.5,
+          y: Math.floor(index / width) + 0.5,
+        })),
+        contrast:
+          indices.reduce((sum, index) => sum + pixels[index * 4], 0) / (255 * indices.length),
+      });
     }
   });
   return segments;

@@ -7,17 +7,16 @@ export const MIN_PAGE_AREA_FRACTION = 0.2;
 const MIN_CORNER_SINE = Math.sin((50 * Math.PI) / 180);
 const MAX_OPPOSITE_SIDE_SINE = Math.sin((40 * Math.PI) / 180);
 /** How far outside the frame a corner may lie. */
-const FRAME_TOLERANCE_PX = 3;
+const FRAME_TOLERANCE_PX = 1;
 const MIN_SIDE_LENGTH_PX = 40;
 /** Fractions of the length that must have edge points. A hand can hide much of one side. */
-const MIN_SIDE_SUPPORT = 0.35;
+const MIN_SIDE_SUPPORT = 0.28;
 const MIN_PERIMETER_SUPPORT = 0.7;
 /** The score lost for each pixel of a side without edge points. A pixel with them gains 1. */
 const GAP_PENALTY = 1;
 /** The range of distances past a corner in which the edge of a sheet must not continue. */
 const OVERSHOOT_START_PX = 3;
 const OVERSHOOT_END_PX = 15;
-const OVERSHOOT_PENALTY = 2;
 const MIN_JUNCTION_OVERSHOOT_PX = 6;
 
 /** `corners[i]` is the intersection of `lines[i]` and the next line. */
@@ -40,7 +39,7 @@ export function selectQuadrilateral(lines: readonly EdgeLine[], frame: Size): Qu
   let best: Quadrilateral | null = null;
   let bestScore = 0;
   for (const candidate of listQuadrilaterals(lines, frame)) {
-    const score = getPolygonArea(candidate.corners) >= minArea ? scoreOutline(candidate) : 0;
+    const score = getArea(candidate.corners) >= minArea ? scoreOutline(candidate) : 0;
     if (score > bestScore) {
       best = candidate;
       bestScore = score;
@@ -124,22 +123,30 @@ function scoreOutline({ lines, corners }: Quadrilateral): number {
   }
   const perimeter = sides.reduce((sum, side) => sum + side.length, 0);
   const support = sides.reduce((sum, side) => sum + side.support, 0);
-  const overshoot = sides.reduce((sum, side) => sum + side.startOvershoot + side.endOvershoot, 0);
   if (support < MIN_PERIMETER_SUPPORT * perimeter || hasInteriorSide(sides)) return 0;
-  return support - GAP_PENALTY * (perimeter - support) - OVERSHOOT_PENALTY * overshoot;
+  return support - GAP_PENALTY * (perimeter - support);
 }
 
-/** A side past which both neighbors continue is a crease or a shadow across a larger sheet. */
+/**
+ * Detects a crease or a shadow across a larger sheet: both neighboring sides continue past it, or
+ * one does and the side itself continues at both ends.
+ */
 function hasInteriorSide(sides: readonly Side[]): boolean {
-  return sides.some(
-    (previous, index) =>
-      Math.min(previous.endOvershoot, sides[(index + 2) % 4].startOvershoot) >=
-      MIN_JUNCTION_OVERSHOOT_PX,
-  );
+  return sides.some((side, index) => {
+    const neighborCount = countJunctions(
+      sides[(index + 3) % 4].endOvershoot,
+      sides[(index + 1) % 4].startOvershoot,
+    );
+    const ownCount = countJunctions(side.startOvershoot, side.endOvershoot);
+    return neighborCount === 2 || neighborCount + ownCount === 3;
+  });
+}
+
+function countJunctions(...overshoots: number[]): number {
+  return overshoots.filter((overshoot) => overshoot >= MIN_JUNCTION_OVERSHOOT_PX).length;
 }
 
 /** Half the cross product of the diagonals. */
-function getPolygonArea(corners: readonly Point[]): number {
-  const { 0: a, 1: b, 2: c, 3: d } = corners;
+function getArea([a, b, c, d]: readonly Point[]): number {
   return Math.abs((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 }
