@@ -3,11 +3,11 @@ import { useMemo, type PropsWithChildren, type ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 
 import { createI18n } from "@/i18n/createI18n";
-import { selectLanguage } from "@/i18n/languages";
+import { selectLocale } from "@/i18n/languages";
 
 /** Provides the translations for the system's language, and follows changes to it. */
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
-  const language = selectLanguage(useLocales().map((locale) => locale.languageCode));
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const locale = selectLocale(useLocales());
+  const i18n = useMemo(() => createI18n(locale), [locale]);
   return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 }

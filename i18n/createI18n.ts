@@ -3,7 +3,7 @@ import "intl-pluralrules";
 
 import { createInstance, type i18n } from "i18next";
 
-import { TRANSLATIONS, type Language } from "@/locales";
+import { TRANSLATIONS } from "@/locales";
 import type { en } from "@/locales/en";
 
 import { DEFAULT_LANGUAGE } from "./languages";
@@ -14,15 +14,16 @@ declare module "i18next" {
   }
 }
 
-export function createI18n(language: Language): i18n {
+export function createI18n(locale: string): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
+    lng: locale,
     fallbackLng: DEFAULT_LANGUAGE,
     resources: Object.fromEntries(
       Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
     ),
     initAsync: false,
+    showSupportNotice: false,
     // React Native renders plain text, so HTML escaping would corrupt titles.
     interpolation: { escapeValue: false },
   });

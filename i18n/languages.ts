@@ -1,3 +1,5 @@
+import type { Locale } from "expo-localization";
+
 import { TRANSLATIONS, type Language } from "@/locales";
 
 export const DEFAULT_LANGUAGE: Language = "en";
@@ -9,12 +11,21 @@ function isSupportedLanguage(languageCode: string | null): languageCode is Langu
   return languageCode !== null && Object.keys(TRANSLATIONS).includes(languageCode);
 }
 
-/** Returns the first supported language of `preferredCodes`, or English. */
-export function selectLanguage(preferredCodes: (string | null)[]): Language {
-  return preferredCodes.find(isSupportedLanguage) ?? DEFAULT_LANGUAGE;
+/** Returns the language of a BCP 47 tag, or English if it has no translation. */
+export function getLanguage(locale: string): Language {
+  const [languageCode] = locale.split("-");
+  return isSupportedLanguage(languageCode) ? languageCode : DEFAULT_LANGUAGE;
 }
 
-export function isRtlLanguage(language: string): boolean {
+/** Returns the BCP 47 tag of the first preference with a translation. Its region formats dates. */
+export function selectLocale(preferences: Pick<Locale, "languageCode" | "regionCode">[]): string {
+  const match = preferences.find(({ languageCode }) => isSupportedLanguage(languageCode));
+  return match
+    ? [match.languageCode, match.regionCode].filter(Boolean).join("-")
+    : DEFAULT_LANGUAGE;
+}
+
+export function isRtlLanguage(language: Language): boolean {
   return language === "ar";
 }
 

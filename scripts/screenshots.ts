@@ -9,7 +9,6 @@ import { createPhonePage, loadApp } from "@/e2e/support/appPage";
 import { launchChromium } from "@/e2e/support/launchChromium";
 import { startPreviewServer } from "@/e2e/support/previewServer";
 import { createI18n } from "@/i18n/createI18n";
-import { selectLanguage } from "@/i18n/languages";
 
 const USAGE = `Usage: npm run screenshots -- OUTPUT_DIRECTORY [--scenes REGEX] [--scheme light|dark]
          [--high-contrast] [--locale TAG] [--width POINTS] [--font-scale FACTOR]`;
@@ -69,10 +68,7 @@ async function captureScene(
   const page = await createPhonePage(browser, { ...options, pixelRatio: 2 });
   try {
     await loadApp(page, previewUrl, { ...options, query: scene.query });
-    await scene.prepare(
-      page,
-      createI18n(selectLanguage([new Intl.Locale(options.locale).language])).t,
-    );
+    await scene.prepare(page, createI18n(options.locale).t);
     for (const colorScheme of options.scheme) {
       const filePath = path.join(options.outputDirectory, `${scene.name}.${colorScheme}.png`);
       await page.emulateMedia({ colorScheme });

@@ -16,7 +16,6 @@ export interface Palette {
   warningText: string;
   warningTint: string;
   success: string;
-  switchThumb: string;
   backdrop: string;
   shadow: string;
 }
@@ -38,7 +37,6 @@ const light: Palette = {
   warningText: "#8A4B00",
   warningTint: "#FEF3DC",
   success: "#15803D",
-  switchThumb: "#FFFFFF",
   backdrop: "#000000",
   shadow: "#00000024",
 };
@@ -58,7 +56,6 @@ const dark: Palette = {
   warningText: "#FBBF24",
   warningTint: "#33290F",
   success: "#4ADE80",
-  switchThumb: "#FFFFFF",
   backdrop: "#000000",
   shadow: "#00000024",
 };

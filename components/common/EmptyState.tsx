@@ -38,6 +38,7 @@ const createStyles = defineStyles(({ colors, isLargeText }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
+    paddingHorizontal: isLargeText ? 0 : spacing.md,
     paddingVertical: spacing.lg,
   },
   badge: {

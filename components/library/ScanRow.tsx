@@ -9,7 +9,6 @@ import { IconButton } from "@/components/common/IconButton";
 import { Touchable } from "@/components/common/Touchable";
 import { useAccessibilitySettings } from "@/context/AccessibilityContext";
 import { useTheme, useThemedStyles } from "@/context/ThemeContext";
-import { useLanguage } from "@/hooks/useLanguage";
 import { formatRelativeDate } from "@/i18n/formatDate";
 import type { ScanSummary } from "@/storage/types";
 import { defineStyles, radii, spacing } from "@/theme";
@@ -26,12 +25,11 @@ export const ScanRow = memo(function ScanRow({
   onOpen,
   onDelete,
 }: ScanRowActions & { scan: ScanSummary }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, i18n } = useTranslation();
   const { isLargeText } = useTheme();
   const { isScreenReaderEnabled } = useAccessibilitySettings();
   const styles = useThemedStyles(createStyles);
-  const date = formatRelativeDate(new Date(scan.createdAt), language, t);
+  const date = formatRelativeDate(new Date(scan.createdAt), i18n.language, t);
 
   function requestDeletion(): void {
     onDelete(scan);

@@ -1,12 +1,17 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, Switch, View } from "react-native";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { AppText } from "@/components/common/AppText";
 import type { IconName } from "@/components/common/Icon";
-import { useTheme } from "@/context/ThemeContext";
-import { spacing } from "@/theme";
+import { Touchable } from "@/components/common/Touchable";
+import { useTheme, useThemedStyles } from "@/context/ThemeContext";
+import { defineStyles, radii } from "@/theme";
 
 import { SettingsRow } from "./SettingsRow";
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps {
   icon: IconName;
@@ -15,31 +20,38 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the touch target. The screen reader sees only the labelled switch. */
+/** The whole row is one switch, for touch and for the screen reader. */
 export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.row}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={styles.label}>
-        <SettingsRow icon={icon}>
-          <AppText variant="label">{label}</AppText>
-        </SettingsRow>
-      </Pressable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: colors.controlBorder, true: colors.brandFill }}
-        thumbColor={colors.switchThumb}
-        ios_backgroundColor={colors.controlBorder}
-        style={styles.switch}
-      />
+  const { isRtl } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const checkedOffset = isRtl ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? checkedOffset : 0, { duration: 150 }) }],
+  }));
+
+  const indicator = (
+    <View style={[styles.track, value && styles.checkedTrack]}>
+      <Animated.View style={[styles.thumb, thumbPosition]} />
     </View>
+  );
+
+  return (
+    <Touchable role="switch" label={label} aria-checked={value} onPress={() => onChange(!value)}>
+      <SettingsRow icon={icon} accessory={indicator}>
+        <AppText variant="label">{label}</AppText>
+      </SettingsRow>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.sm },
-  label: { flex: 1 },
-  switch: { alignSelf: "center" },
-});
+const createStyles = defineStyles(({ colors }) => ({
+  track: { padding: 3, borderRadius: radii.round, backgroundColor: colors.controlBorder },
+  checkedTrack: { backgroundColor: colors.brandFill },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginEnd: THUMB_TRAVEL,
+    borderRadius: radii.round,
+    backgroundColor: colors.onBrandFill,
+  },
+}));

@@ -1,4 +1,4 @@
-import { waitForText } from "../support/actions";
+import { updateScenario, waitForText } from "../support/actions";
 import type { Scene } from "./types";
 
 export const scannerScenes: Scene[] = [
@@ -6,8 +6,12 @@ export const scannerScenes: Scene[] = [
   { name: "scanner-shutter-tip", prepare: (page, t) => waitForText(page, t("scanner.shutterTip")) },
   {
     name: "scanner-steadying",
-    query: "camera=sample&shake=1",
-    prepare: (page, t) => waitForText(page, t("scanner.steadying")),
+    async prepare(page, t) {
+      // With the clock stopped, the steady duration never elapses.
+      await page.evaluate("const timeMs = performance.now(); performance.now = () => timeMs;");
+      await updateScenario(page, { camera: "sample" });
+      await waitForText(page, t("scanner.steadying"));
+    },
   },
   {
     name: "scanner-capturing",

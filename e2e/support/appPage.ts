@@ -23,8 +23,9 @@ export interface AppOptions extends DeviceOptions {
 
 export async function createPhonePage(browser: Browser, options: DeviceOptions): Promise<Page> {
   const { width = PHONE_WIDTH, locale = "en-GB" } = options;
+  const isSmallPhone = width <= SMALL_PHONE_WIDTH;
   const page = await browser.newPage({
-    viewport: { width, height: width <= SMALL_PHONE_WIDTH ? 568 : 844 },
+    viewport: { width, height: isSmallPhone ? 568 : 844 },
     deviceScaleFactor: options.pixelRatio,
     colorScheme: options.colorScheme,
     contrast: options.isHighContrast ? "more" : "no-preference",
@@ -32,6 +33,10 @@ export async function createPhonePage(browser: Browser, options: DeviceOptions):
     permissions: ["clipboard-read", "clipboard-write"],
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", {
+    insets: isSmallPhone ? { top: 20 } : { top: 47, bottom: 34 },
+  });
   return page;
 }
 
