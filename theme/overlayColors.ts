@@ -2,7 +2,7 @@
 export const overlayColors = {
   letter: "#8F0D15",
   tag: "#474D59",
-  dot: "#23262E",
+  dot: "#3D424D",
   letterBackground: "#FFFFFFD9",
   cellFill: "#FFFFFF38",
   cellBorder: "#23262E47",

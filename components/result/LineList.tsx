@@ -5,6 +5,7 @@ import type { SymbolLine } from "@/braille/types";
 import { Card } from "@/components/common/Card";
 import { spacing } from "@/theme";
 
+import { LEFT_TO_RIGHT } from "./leftToRight";
 import { LineRow, type LineRowProps } from "./LineRow";
 
 interface LineListProps extends Pick<LineRowProps, "contentKind" | "onSelect" | "onSpeak"> {
@@ -14,7 +15,7 @@ interface LineListProps extends Pick<LineRowProps, "contentKind" | "onSelect" | 
 /** The scan's text or Braille characters, with one control for each line. */
 export function LineList({ lines, ...rowProps }: LineListProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, LEFT_TO_RIGHT]}>
       {lines.map((line, index) => (
         <LineRow
           key={line.row}
@@ -28,5 +29,5 @@ export function LineList({ lines, ...rowProps }: LineListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { direction: "ltr", paddingVertical: spacing.sm },
+  card: { paddingVertical: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { getNextPosition, getPreviousPosition } from "@/braille/positions";
 import { spellLine } from "@/braille/spokenText";
 import type { SymbolLine } from "@/braille/types";
 import { IconButton } from "@/components/common/IconButton";
+import { LEFT_TO_RIGHT } from "@/components/result/leftToRight";
 import type { CellSelection } from "@/hooks/useCellSelection";
 import type { SpeechPlayback } from "@/hooks/useSpeechPlayback";
 
@@ -22,7 +23,7 @@ export function CellStepper({ lines, selection, playback }: CellStepperProps): R
   const line = lines.find(({ row }) => row === selection.position.row);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, LEFT_TO_RIGHT]}>
       <IconButton
         icon="caret-back"
         label={t("cell.previous")}
@@ -50,6 +51,5 @@ export function CellStepper({ lines, selection, playback }: CellStepperProps): R
 }
 
 const styles = StyleSheet.create({
-  // The arrows follow the page, which runs left to right in every language.
-  row: { direction: "ltr", flexDirection: "row", justifyContent: "space-evenly" },
+  row: { flexDirection: "row", justifyContent: "space-evenly" },
 });

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { hasDot } from "@/braille/dots";
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
+import { LEFT_TO_RIGHT } from "@/components/result/leftToRight";
 import { useThemedStyles } from "@/context/ThemeContext";
 import { defineStyles, radii, sizes, spacing } from "@/theme";
 
@@ -43,7 +44,7 @@ export function DotGrid({ dots, onToggle }: DotGridProps): ReactElement {
   }
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, LEFT_TO_RIGHT]}>
       {DOT_COLUMNS.map((dotNumbers) => (
         <View key={dotNumbers[0]} style={styles.column}>
           {dotNumbers.map(renderDot)}
@@ -54,8 +55,7 @@ export function DotGrid({ dots, onToggle }: DotGridProps): ReactElement {
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  // A Braille cell is never mirrored: dots 1 to 3 are on the left in every language.
-  grid: { direction: "ltr", flexDirection: "row", gap: spacing.sm },
+  grid: { flexDirection: "row", gap: spacing.sm },
   column: { gap: spacing.sm },
   dot: {
     width: sizes.button,

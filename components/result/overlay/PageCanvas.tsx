@@ -33,7 +33,7 @@ const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
 // As the on-screen dot pitch (in points) grows, a mark's diameter (in dot pitches) shrinks, which
 // uncovers the embossed dot under it.
 const SCREEN_DOT_PITCHES = [4, 14, 30];
-const MARK_DIAMETERS = [0.58, 0.26, 0.14];
+const MARK_DIAMETERS = [0.46, 0.26, 0.14];
 
 /** In dot pitches. */
 const SELECTION_BORDER_WIDTH = 0.22;

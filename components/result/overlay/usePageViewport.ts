@@ -77,7 +77,6 @@ export function usePageViewport(
     .runOnJS(true)
     .onStart(({ x, y }) => toggleZoom({ x, y }));
   const tap = Gesture.Tap()
-    .withTestId("page-tap")
     .runOnJS(true)
     .onStart(({ x, y }) => onTap(mapToPage(viewport.get(), { x, y })));
 
