@@ -90,10 +90,7 @@ export async function selectSummaries(
      FROM Scan WHERE instr(searchText, ?) > 0 ORDER BY createdAt DESC, rowid DESC LIMIT ?`,
     [foldText(query), limit],
   );
-  return rows.map((row) => ({
-    ...row,
-    excerpt: collapseWhiteSpace(row.excerpt).slice(0, EXCERPT_LENGTH),
-  }));
+  return rows.map((row) => ({ ...row, excerpt: createExcerpt(row.excerpt) }));
 }
 
 export async function selectAllFileNames(connection: SqlConnection): Promise<string[]> {
@@ -102,6 +99,11 @@ export async function selectAllFileNames(connection: SqlConnection): Promise<str
     [],
   );
   return rows.flatMap((row) => Object.values(row));
+}
+
+function createExcerpt(text: string): string {
+  const line = collapseWhiteSpace(text);
+  return line.length > EXCERPT_LENGTH ? `${line.slice(0, EXCERPT_LENGTH).trimEnd()}…` : line;
 }
 
 function getMutableColumns(scan: NewScan, fileNames: ImageFileNames): Record<string, SqlValue> {

@@ -62,5 +62,10 @@ it("matches a phone keyboard's curly apostrophe to a straight one", async () => 
 
 it("gives the first 60 characters of the text on one line", async () => {
   const [{ excerpt }] = await searchLibrary([{ text: `  one\n\ntwo ${"x".repeat(100)}` }], "");
-  expect(excerpt).toBe(`one two ${"x".repeat(52)}`);
+  expect(excerpt).toBe(`one two ${"x".repeat(52)}…`);
+});
+
+it("adds no ellipsis to a text of exactly 60 characters", async () => {
+  const text = "x".repeat(60);
+  expect(await searchLibrary([{ text }], "")).toMatchObject([{ excerpt: text }]);
 });

@@ -33,7 +33,7 @@ export interface ScanSummary {
   id: string;
   title: string;
   createdAt: string;
-  /** The first 60 characters of the text, with each run of white space as one space. */
+  /** The first 60 characters of the text on one line, followed by "…" if there are more. */
   excerpt: string;
   thumbnailUri: string;
 }
