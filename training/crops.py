@@ -1,0 +1,107 @@
+"""Augmented training crops."""
+
+from dataclasses import replace
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+
+from training.arrays import Array, blur_image, create_rotation, sample_log_uniform, sample_noise
+from training.network import NOMINAL_DOT_PITCH
+from training.rendering.camera import apply_motion_blur, encode_jpeg, sample_shadow, sharpen_image
+from training.samples import Sample
+
+CROP_SIZE = 112
+TYPICAL_DOT_CONTRAST = 25
+
+
+def sample_dot_pitch(rng: Generator) -> float:
+    """Return a pitch near the nominal one, or one that only has to be measured for a rescale."""
+    if rng.random() < 0.15:
+        return sample_log_uniform(rng, 5.5, 24)
+    return NOMINAL_DOT_PITCH * sample_log_uniform(rng, 0.8, 1.25)
+
+
+def sample_orientation(rng: Generator) -> Array:
+    """Return a 2x2 rotation or reflection, usually close to a multiple of 90 degrees."""
+    tilt = rng.uniform(-np.pi / 4, np.pi / 4) if rng.random() < 0.2 else rng.normal(0, 0.05)
+    return create_rotation(rng.integers(4) * np.pi / 2 + tilt) * [rng.choice([-1, 1]), 1]
+
+
+def sample_centre(rng: Generator, sample: Sample, crop_extent: float) -> Array:
+    size = np.array(sample.image.shape[::-1])
+    centre = rng.uniform(0, size)
+    if len(sample.points) and rng.random() < 0.75:
+        centre = rng.choice(sample.points) + rng.uniform(-0.4, 0.4, 2) * crop_extent
+    margin = np.minimum(crop_extent, size) / 2
+    return np.clip(centre, margin, size - margin)
+
+
+def crop_sample(rng: Generator, sample: Sample) -> Sample:
+    """Return a randomly scaled, rotated and sheared square of `sample`, with a float32 image."""
+    dot_pitch = sample_dot_pitch(rng)
+    scale = dot_pitch / sample.dot_pitch
+    orientation = sample_orientation(rng)
+    linear = scale * orientation @ (np.eye(2) + rng.normal(0, 0.04, (2, 2)))
+    translation = CROP_SIZE / 2 - linear @ sample_centre(rng, sample, CROP_SIZE / scale)
+    image = cv2.warpAffine(
+        sample.image,
+        np.column_stack([linear, translation]),
+        (CROP_SIZE, CROP_SIZE),
+        flags=cv2.INTER_CUBIC if rng.random() < 0.4 else cv2.INTER_LINEAR,
+        borderMode=cv2.BORDER_REPLICATE,
+    )
+    points = sample.points @ linear.T + translation
+    is_visible = (abs(points - CROP_SIZE / 2) < CROP_SIZE / 2 + 3).all(axis=1)
+    return Sample(
+        image=image.astype(np.float32),
+        dot_pitch=dot_pitch,
+        points=points[is_visible],
+        sides=sample.sides[is_visible],
+        is_certain=sample.is_certain[is_visible],
+        light_vectors=sample.light_vectors[is_visible] @ orientation.T,
+    )
+
+
+def overlay_ink(rng: Generator, crop: Sample, print_sample: Sample) -> Sample:
+    """Multiply `crop` by a piece of a photo of print or handwriting."""
+    ink = crop_sample(rng, print_sample).image
+    reflectance = np.minimum(ink / (np.median(ink) + 1), 1)
+    return replace(crop, image=crop.image * (1 - rng.uniform(0.1, 0.7) * (1 - reflectance)))
+
+
+def measure_dot_contrast(image: Array, points: Array) -> float:
+    """Return the median range of grey levels across a dot."""
+    if len(points) == 0:
+        return TYPICAL_DOT_CONTRAST
+    ranges = cv2.morphologyEx(image, cv2.MORPH_GRADIENT, np.ones((7, 7), np.uint8))
+    x, y = np.clip(points.astype(int), 0, CROP_SIZE - 1).T
+    return max(float(np.median(ranges[y, x])), 1)
+
+
+def degrade_image(rng: Generator, crop: Sample, severity: float) -> Array:
+    """Apply random exposure, blur, noise and compression, with odds scaled by `severity`.
+
+    Noise and compression are limited by the contrast of the dots, so that the dots stay visible.
+    """
+    mean = float(crop.image.mean()) + 1
+    image = 1 + (crop.image / mean - 1) * sample_log_uniform(rng, 0.6, 1.5)
+    image *= rng.triangular(60, 180, 235)
+    if rng.random() < 0.15:
+        penumbra_width = sample_log_uniform(rng, 2, 40)
+        image *= sample_shadow(rng, image.shape, rng.uniform(0.1, 0.6), penumbra_width)
+    if rng.random() < 0.6 * severity:
+        image = blur_image(image, rng.triangular(0.3, 0.5, 1.6))
+    if rng.random() < 0.15 * severity:
+        image = apply_motion_blur(rng, image, rng.uniform(2, 5))
+    dot_contrast = measure_dot_contrast(image, crop.points)
+    if rng.random() < severity:
+        noise_level = min(sample_log_uniform(rng, 0.3, 5), dot_contrast * rng.uniform(0.05, 0.16))
+        image += noise_level * sample_noise(rng, image.shape, rng.uniform(1, 2))
+    if rng.random() < 0.4:
+        image = sharpen_image(image, rng.uniform(0.2, 1.5), rng.uniform(0.7, 2))
+    if rng.random() < 0.7 * severity:
+        min_quality = np.interp(dot_contrast, [4, 10, 30], [90, 72, 45])
+        jpeg = encode_jpeg(image, round(rng.uniform(min_quality, 96)))
+        image = np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_GRAYSCALE), np.float32)
+    return np.clip(np.rint(image), 0, 255)

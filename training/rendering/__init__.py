@@ -1,0 +1,1 @@
+"""A renderer of embossed pages, for training crops and test pages."""

@@ -1,0 +1,1 @@
+"""The rendered pages that the tests and the evaluation read."""
