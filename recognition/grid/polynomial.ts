@@ -1,0 +1,63 @@
+import { CholeskyDecomposition, Matrix } from "ml-matrix";
+
+import type { Point } from "@/recognition/types";
+
+/** About half a page. Terms stay near or below 1, and are negligible on a short text. */
+const COORDINATE_SCALE = 50;
+const TERM_COUNT = 14;
+const RIDGE_PENALTY = 0.003;
+
+/** The coefficients of a quartic in x and y with no constant term. */
+export type Polynomial = readonly number[];
+
+export const ZERO_POLYNOMIAL: Polynomial = new Array<number>(TERM_COUNT).fill(0);
+
+/** Requires a polynomial to be greater by `difference` at `to` than at `from`. */
+export interface DifferenceConstraint {
+  from: Point;
+  to: Point;
+  difference: number;
+}
+
+function getTerms(point: Point): number[] {
+  const x = point.x / COORDINATE_SCALE;
+  const y = point.y / COORDINATE_SCALE;
+  const xx = x * x;
+  const xy = x * y;
+  const yy = y * y;
+  // prettier-ignore
+  return [
+    x, y,
+    xx, xy, yy,
+    xx * x, xx * y, x * yy, yy * y,
+    xx * xx, xx * xy, xx * yy, xy * yy, yy * yy,
+  ];
+}
+
+export function evaluatePolynomial(polynomial: Polynomial, point: Point): number {
+  const terms = getTerms(point);
+  let value = 0;
+  for (let index = 0; index < TERM_COUNT; index++) value += polynomial[index] * terms[index];
+  return value;
+}
+
+/** Returns the ridge least-squares solution of `constraints`. */
+export function fitPolynomial(constraints: readonly DifferenceConstraint[]): Polynomial {
+  const normalMatrix = Matrix.eye(TERM_COUNT, TERM_COUNT, RIDGE_PENALTY).to2DArray();
+  const moments = [...ZERO_POLYNOMIAL];
+  for (const { from, to, difference } of constraints) {
+    const fromTerms = getTerms(from);
+    const terms = getTerms(to);
+    for (let row = 0; row < TERM_COUNT; row++) {
+      terms[row] -= fromTerms[row];
+      const term = terms[row];
+      const products = normalMatrix[row];
+      moments[row] += term * difference;
+      for (let column = 0; column <= row; column++) products[column] += term * terms[column];
+    }
+  }
+  const symmetricMatrix = normalMatrix.map((products, row) =>
+    products.map((product, column) => (column > row ? normalMatrix[column][row] : product)),
+  );
+  return new CholeskyDecomposition(symmetricMatrix).solve(Matrix.columnVector(moments)).to1DArray();
+}

@@ -1,0 +1,53 @@
+import { sum } from "d3-array";
+
+import { BLANK_CELL, FULL_CELL } from "@/braille/dots";
+import { parseBraille } from "@/braille/parseBraille";
+import { translateCells } from "@/braille/translateCells";
+import type { BrailleCell, TranslatedCell } from "@/braille/types";
+
+/** Approximate share of each cell in Grade 1 English. */
+const FREQUENCY_CLASSES: [cells: string, frequency: number][] = [
+  ["⠑", 0.1],
+  ["⠞⠁⠕⠊⠝", 0.065],
+  ["⠎⠓⠗", 0.05],
+  ["⠙⠇⠠", 0.035],
+  ["⠉⠥⠍⠺⠋⠛⠽⠏⠃⠼", 0.02],
+  ["⠧⠅⠲⠂", 0.01],
+  ["⠚⠭⠟⠵⠄⠤", 0.004],
+];
+const RARE_CELL_FREQUENCY = 0.0015;
+const UNIFORM_FREQUENCY = 1 / 63;
+
+/** The frequency of each cell that Grade 1 cannot read, and the prior log-odds of such a page. */
+const GRADE_MODELS = [
+  { unknownCellFrequency: 0.0005, priorLogit: 0 },
+  { unknownCellFrequency: 0.007, priorLogit: -4 },
+];
+
+const FREQUENCY_BY_DOTS = new Map(
+  FREQUENCY_CLASSES.flatMap(([cells, frequency]) =>
+    parseBraille(cells).map(({ dots }) => [dots, frequency] as const),
+  ),
+);
+
+function getFrequency({ dots, role }: TranslatedCell, unknownCellFrequency: number): number {
+  if (dots === FULL_CELL) return UNIFORM_FREQUENCY;
+  if (role === "unknown") return unknownCellFrequency;
+  return FREQUENCY_BY_DOTS.get(dots) ?? RARE_CELL_FREQUENCY;
+}
+
+/**
+ * Returns the log-likelihood ratio of `cells` being English, in Grade 1 or contracted, against
+ * their being random. It uses single cells only, so spelling has no effect.
+ */
+export function getLanguageScore(cells: readonly BrailleCell[]): number {
+  const embossedCells = translateCells(cells.filter((cell) => cell.dots !== BLANK_CELL)).cells;
+  const scores = GRADE_MODELS.map(
+    ({ unknownCellFrequency, priorLogit }) =>
+      priorLogit +
+      sum(embossedCells, (cell) =>
+        Math.log(getFrequency(cell, unknownCellFrequency) / UNIFORM_FREQUENCY),
+      ),
+  );
+  return Math.max(...scores);
+}
