@@ -9,7 +9,7 @@ export interface Translation<T extends BrailleCell> {
 
 const BLANK_TRANSLATION: CellTranslation = { output: " ", role: "space" };
 
-export function getLineText(line: SymbolLine): string {
+function getLineText(line: SymbolLine): string {
   return line.symbols
     .map((symbol) => symbol.output)
     .join("")

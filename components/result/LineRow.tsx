@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { AccessibilityActionEvent } from "react-native";
+import { Text, type AccessibilityActionEvent } from "react-native";
 
 import { BLANK_CELL } from "@/braille/dots";
 import { formatUnicodeLine } from "@/braille/formatBraille";
 import { describeLineCells, getSpokenLine, spellLine } from "@/braille/spokenText";
-import { getLineText } from "@/braille/translateCells";
 import type { CellPosition, SymbolLine } from "@/braille/types";
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
@@ -13,9 +12,13 @@ import { useThemedStyles } from "@/context/ThemeContext";
 import type { ContentKind } from "@/hooks/useScanExport";
 import { defineStyles, spacing } from "@/theme";
 
+import { getLineSpans } from "./lineSpans";
+
 export interface LineRowProps {
   line: SymbolLine;
   contentKind: ContentKind;
+  /** The columns of the cells that need review. */
+  reviewCols: readonly number[];
   startsParagraph: boolean;
   onSelect: (position: CellPosition) => void;
   onSpeak: (text: string) => void;
@@ -24,6 +27,7 @@ export interface LineRowProps {
 export function LineRow({
   line,
   contentKind,
+  reviewCols,
   startsParagraph,
   onSelect,
   onSpeak,
@@ -31,7 +35,6 @@ export function LineRow({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isText = contentKind === "text";
-  const content = isText ? getLineText(line) : formatUnicodeLine(line);
 
   function selectFirstCell(): void {
     onSelect({ row: line.row, col: line.dots.findIndex((dots) => dots !== BLANK_CELL) });
@@ -45,7 +48,7 @@ export function LineRow({
   return (
     <Touchable
       // A line of indicators has no print, so its dots name it.
-      label={isText ? getSpokenLine(line) || describeLineCells(line) : content}
+      label={isText ? getSpokenLine(line) || describeLineCells(line) : formatUnicodeLine(line)}
       hint={t("result.lineHint", { line: line.row + 1 })}
       accessibilityLanguage="en"
       accessibilityActions={[
@@ -66,13 +69,21 @@ export function LineRow({
         {line.row + 1}
       </AppText>
       <AppText variant={isText ? "scannedText" : "braille"} isEnglish style={styles.content}>
-        {content}
+        {getLineSpans(line, contentKind, reviewCols).map(({ text, isHighlighted }, index) =>
+          isHighlighted ? (
+            <Text key={index} allowFontScaling={false} style={styles.highlight}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
       </AppText>
     </Touchable>
   );
 }
 
-const createStyles = defineStyles(({ fontScale }) => ({
+const createStyles = defineStyles(({ colors, fontScale }) => ({
   row: {
     // The platforms' minimum target size. The usual 48 would spread the lines too far apart.
     minHeight: 44,
@@ -85,4 +96,9 @@ const createStyles = defineStyles(({ fontScale }) => ({
   paragraphStart: { marginTop: spacing.md },
   lineNumber: { minWidth: 22 * fontScale },
   content: { flex: 1 },
+  highlight: {
+    color: colors.warningText,
+    backgroundColor: colors.warningTint,
+    textDecorationLine: "underline",
+  },
 }));

@@ -100,6 +100,7 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
             onChange={setContentKind}
           />
           <LineList
+            cells={cells}
             lines={lines}
             contentKind={contentKind}
             onSelect={selection.select}

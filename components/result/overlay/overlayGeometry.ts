@@ -6,8 +6,8 @@ import type { BoundingBox, Point, RecognizedCell } from "@/recognition/types";
 
 // Lengths are in dot pitches. An outline is just under one standard line pitch (4) high.
 export const LABEL_HEIGHT = 1.36;
-const OUTLINE_TOP_OFFSET = -1.2;
-const OUTLINE_HEIGHT = 3.96;
+const OUTLINE_TOP_OFFSET = -1.13;
+const OUTLINE_HEIGHT = 3.98;
 const OUTLINE_SIDE_PADDING = 0.11;
 const OUTLINE_RADIUS = 0.36;
 const CONTENT_MARGIN = 1.6;

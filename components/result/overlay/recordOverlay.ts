@@ -26,7 +26,7 @@ const PAINT_STYLE_STROKE: PaintStyle.Stroke = 1;
 const FONT_HINTING_NONE: FontHinting.None = 0;
 
 // Lengths are in dot pitches. A baseline is measured from the top of the cell's outline.
-const LETTER_STYLE = { fontSize: 1.62, baseline: 1.2, color: overlayColors.letter };
+const LETTER_STYLE = { fontSize: 1.52, baseline: 1.17, color: overlayColors.letter };
 const TAG_STYLE = { fontSize: 0.92, baseline: 0.95, color: overlayColors.tag };
 const BORDER_WIDTH = 0.05;
 const HIGHLIGHT_BORDER_WIDTH = 0.16;
