@@ -17,7 +17,7 @@ export async function getVoices(): Promise<Voice[]> {
       name: name === identifier ? null : name,
       language,
     }))
-    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
 /** Android returns its voices as an unordered set. */
