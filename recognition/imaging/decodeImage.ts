@@ -19,7 +19,7 @@ export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
   return withDisposal((track) => {
     // The native `fromBytes` reads from the start of the ArrayBuffer, whatever the view's offset.
     const data = track(skia.Data.fromBytes(bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes)));
-    // This call parses only the header. Skia would decode a large image again at every later use.
+    // On a phone this parses only the header, and a large image would be decoded at every use.
     const lazyImage = skia.Image.MakeImageFromEncoded(data);
     if (!lazyImage) {
       throw new ImageDecodeError(`its ${bytes.length} bytes are not a JPEG, PNG or WebP file`);

@@ -18,6 +18,7 @@ const EDGE_MAP_LONG_SIDE_PX = 256;
 const EDGE_SHADER_SOURCE = `
 uniform shader frame;
 
+const half4 NO_EDGE = half4(0, 0, 0, 1);
 const float PI = 3.14159265;
 const float MIN_CONTRAST = 0.06;
 const float BRIGHTNESS_OFFSET = 0.3; // Keeps noise in dark areas from counting as contrast.
@@ -35,20 +36,7 @@ float3 getDifference(float2 center, float2 offset) {
   return weighChroma(frame.eval(center + offset).rgb - frame.eval(center - offset).rgb);
 }
 
-half4 main(float2 position) {
-  const half4 NO_EDGE = half4(0, 0, 0, 1);
-
-  // Four bilinear samples give the 3x3 Sobel operator.
-  float3 topLeft = frame.eval(position + float2(-0.5, -0.5)).rgb;
-  float3 bottomRight = frame.eval(position + float2(0.5, 0.5)).rgb;
-  float3 diagonal = weighChroma(bottomRight - topLeft);
-  float3 antidiagonal = getDifference(position, float2(0.5, -0.5));
-  float3 dx = diagonal + antidiagonal;
-  float3 dy = diagonal - antidiagonal;
-  float brightness = dot(topLeft + bottomRight, float3(1.0 / 6.0));
-  float contrast = sqrt(dot(dx, dx) + dot(dy, dy)) / (brightness + BRIGHTNESS_OFFSET);
-  if (contrast < MIN_CONTRAST) return NO_EDGE;
-
+half4 classifyGradient(float2 position, float3 dx, float3 dy, float contrast) {
   float angle = 0.5 * atan(2.0 * dot(dx, dy), dot(dx, dx) - dot(dy, dy));
   float2 normal = float2(cos(angle), sin(angle));
   float3 near = getDifference(position, normal);
@@ -64,6 +52,20 @@ half4 main(float2 position) {
   if (!(persistence > 0.4 && persistence < 2.0)) return NO_EDGE;
 
   return half4(saturate(contrast), fract(angle / PI), 0, 1);
+}
+
+half4 main(float2 position) {
+  // Four bilinear samples give the 3x3 Sobel operator.
+  float3 topLeft = frame.eval(position + float2(-0.5, -0.5)).rgb;
+  float3 bottomRight = frame.eval(position + float2(0.5, 0.5)).rgb;
+  float3 diagonal = weighChroma(bottomRight - topLeft);
+  float3 antidiagonal = getDifference(position, float2(0.5, -0.5));
+  float3 dx = diagonal + antidiagonal;
+  float3 dy = diagonal - antidiagonal;
+  float brightness = dot(topLeft + bottomRight, float3(1.0 / 6.0));
+  float contrast = sqrt(dot(dx, dx) + dot(dy, dy)) / (brightness + BRIGHTNESS_OFFSET);
+  // Skia's CPU backend skips an unused operand, but would still run the code after an early return.
+  return contrast >= MIN_CONTRAST ? classifyGradient(position, dx, dy, contrast) : NO_EDGE;
 }`;
 
 /**

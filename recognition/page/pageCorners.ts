@@ -4,7 +4,8 @@ import type { Corners, Point, Size } from "@/recognition/types";
 import { mergeEdgeSegments, type EdgeLine } from "./edgeLines";
 import { traceEdgeSegments } from "./edgeSegments";
 import { fitLine, intersectLines, projectOntoLine, type Line } from "./line";
-import { selectQuadrilateral, type Quadrilateral } from "./quadrilateral";
+import type { Quadrilateral } from "./outlineScore";
+import { selectQuadrilateral } from "./quadrilateral";
 
 /** The fraction of a side, from a corner, whose edge points locate that corner. */
 const CORNER_FIT_FRACTION = 0.4;

@@ -1,6 +1,6 @@
 import type { Bitmap } from "@/recognition/imaging/readPixels";
 
-/** The mean luminance step at the outline of a sheet. Uneven light changes more gradually. */
+/** The mean step in level at the outline of a sheet. Uneven light changes more gradually. */
 const MIN_OUTLINE_CONTRAST = 16;
 /** Limits on the mean color of a frame that shows only paper. They admit manila but not wood. */
 const MIN_PAPER_BRIGHTNESS = 120;
@@ -14,40 +14,36 @@ interface Region {
 
 /** Returns the pixel indices of the largest bright region of a tiny frame, if it looks like paper. */
 export function findPaperRegion({ pixels, width, height }: Bitmap): number[] {
-  const luminances = Array.from(
-    { length: width * height },
-    (_, index) => (pixels[index * 4] + 2 * pixels[index * 4 + 1] + pixels[index * 4 + 2]) >> 2,
+  // The lowest channel separates paper from light wood, which luminance does not.
+  const levels = Array.from({ length: width * height }, (_, index) =>
+    Math.min(pixels[index * 4], pixels[index * 4 + 1], pixels[index * 4 + 2]),
   );
-  const region = findLargestRegion(luminances, width, chooseThreshold(luminances));
+  const region = findLargestRegion(levels, width, chooseThreshold(levels));
   if (region.outlineContrast >= MIN_OUTLINE_CONTRAST) return region.pixelIndices;
   // With no outline the frame shows one surface: only paper, or none.
-  return hasPaperColor(pixels) ? luminances.map((_, index) => index) : [];
+  return hasPaperColor(pixels) ? levels.map((_, index) => index) : [];
 }
 
 /** Isodata thresholding: the midpoint between the means of the dark and the bright pixels. */
-function chooseThreshold(luminances: readonly number[]): number {
-  let threshold = getMean(luminances);
+function chooseThreshold(levels: readonly number[]): number {
+  let threshold = getMean(levels);
   for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {
-    const dark = luminances.filter((luminance) => luminance <= threshold);
-    const bright = luminances.filter((luminance) => luminance >= threshold);
+    const dark = levels.filter((level) => level <= threshold);
+    const bright = levels.filter((level) => level >= threshold);
     threshold = (getMean(dark) + getMean(bright)) / 2;
   }
   return threshold;
 }
 
-function findLargestRegion(
-  luminances: readonly number[],
-  width: number,
-  threshold: number,
-): Region {
-  const isVisited = new Uint8Array(luminances.length);
+function findLargestRegion(levels: readonly number[], width: number, threshold: number): Region {
+  const isVisited = new Uint8Array(levels.length);
 
   const fillRegion = (seedIndex: number): Region => {
     const pixelIndices = [seedIndex];
     const outlineSteps: number[] = [];
     const visitNeighbor = (index: number, neighbor: number): void => {
-      if (luminances[neighbor] <= threshold) {
-        outlineSteps.push(luminances[index] - luminances[neighbor]);
+      if (levels[neighbor] <= threshold) {
+        outlineSteps.push(levels[index] - levels[neighbor]);
       } else if (!isVisited[neighbor]) {
         isVisited[neighbor] = 1;
         pixelIndices.push(neighbor);
@@ -59,14 +55,14 @@ function findLargestRegion(
       if (index % width > 0) visitNeighbor(index, index - 1);
       if (index % width < width - 1) visitNeighbor(index, index + 1);
       if (index >= width) visitNeighbor(index, index - width);
-      if (index + width < luminances.length) visitNeighbor(index, index + width);
+      if (index + width < levels.length) visitNeighbor(index, index + width);
     }
     return { pixelIndices, outlineContrast: outlineSteps.length > 0 ? getMean(outlineSteps) : 0 };
   };
 
   let largest: Region = { pixelIndices: [], outlineContrast: 0 };
-  luminances.forEach((luminance, index) => {
-    if (luminance <= threshold || isVisited[index]) return;
+  levels.forEach((level, index) => {
+    if (level <= threshold || isVisited[index]) return;
     const region = fillRegion(index);
     if (region.pixelIndices.length > largest.pixelIndices.length) largest = region;
   });
