@@ -108,7 +108,7 @@ export function SheetSurface({
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
         >
           <View style={styles.header}>
-            <View ref={titleRef} accessible role="heading" style={styles.title}>
+            <View ref={titleRef} accessible tabIndex={-1} role="heading" style={styles.title}>
               <AppText variant="sheetTitle">{title}</AppText>
             </View>
             {headerAccessory}
