@@ -5,8 +5,8 @@ export function completeReactNativeWeb(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: () => {} }) });
 
-  // Moving a phone's screen reader focus draws no keyboard focus ring.
+  // A phone draws no ring around a text field or the target of the screen reader's focus.
   const style = document.createElement("style");
-  style.textContent = '[tabindex="-1"]:focus { outline: none; }';
+  style.textContent = ':is(input, textarea, [tabindex="-1"]):focus { outline: none; }';
   document.head.append(style);
 }
