@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
@@ -8,6 +9,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { PickerRow } from "@/components/settings/PickerRow";
 import type { ContentKind } from "@/hooks/useScanExport";
 import { useSettings } from "@/hooks/useSettings";
+import { spacing } from "@/theme";
 
 interface ExportSheetProps {
   isOpen: boolean;
@@ -38,7 +40,7 @@ export function ExportSheet({ isOpen, onClose, onExport }: ExportSheetProps): Re
       onClose={onClose}
       onClosed={exportSelectedKind}
     >
-      <Card>
+      <Card style={styles.options}>
         <PickerRow
           icon="text-outline"
           label={t("result.text")}
@@ -57,3 +59,7 @@ export function ExportSheet({ isOpen, onClose, onExport }: ExportSheetProps): Re
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: spacing.md },
+});

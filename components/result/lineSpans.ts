@@ -7,7 +7,7 @@ export interface LineSpan {
   isHighlighted: boolean;
 }
 
-/** U+2800 is not a break opportunity, so a zero-width space lets a long line wrap between words. */
+/** Not every text engine breaks a line at U+2800, so a zero-width space follows it. */
 function allowWordWrap(brailleUnicode: string): string {
   return brailleUnicode.replace("\u2800", "\u2800\u200B");
 }

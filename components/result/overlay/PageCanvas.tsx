@@ -7,7 +7,6 @@ import {
   Picture,
   Points,
   RoundedRect,
-  useTypeface,
   type SkImage,
 } from "@shopify/react-native-skia";
 import { useMemo, type ReactElement } from "react";
@@ -20,12 +19,11 @@ import { getImageSize } from "@/recognition/imaging/imageSize";
 import { getCellBox, getDotPitch } from "@/recognition/review/cellGeometry";
 import type { Size } from "@/recognition/types";
 import type { Cell } from "@/storage/types";
-import { fontFamilies } from "@/theme";
-import { fontAssets } from "@/theme/fonts";
 import { overlayColors } from "@/theme/overlayColors";
 
 import { getCellOutline, getDotCenters } from "./overlayGeometry";
 import { recordOverlay } from "./recordOverlay";
+import { useOverlayTypeface } from "./useOverlayTypeface";
 import type { Viewport } from "./viewport";
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
@@ -59,12 +57,11 @@ export function PageCanvas({
   viewport,
 }: PageCanvasProps): ReactElement {
   const { skia } = useServices();
-  const typeface = useTypeface(fontAssets[fontFamilies.bold]);
+  const typeface = useOverlayTypeface();
   const overlay = useMemo(
     () => recordOverlay(skia, { cells, lines, typeface: showsLetters ? typeface : null }),
     [cells, lines, showsLetters, skia, typeface],
   );
-  useSkiaDisposal(typeface);
   useSkiaDisposal(overlay);
 
   const dotPitch = getDotPitch(cells[0].bbox);
