@@ -9,18 +9,18 @@ import Animated, {
 
 import { Card } from "@/components/common/Card";
 import { useAccessibilitySettings } from "@/context/AccessibilityContext";
-import { useTheme, useThemedStyles } from "@/context/ThemeContext";
+import { useThemedStyles } from "@/context/ThemeContext";
 import { defineStyles } from "@/theme";
 
+const WINDOW_HEIGHT_RATIO = 0.34;
 const SWEEP_DURATION_MS = 1400;
 const BAND_HEIGHT = 28;
 
 /** The photo that is being read, under a moving scan line. */
 export function PhotoPreview({ uri }: { uri: string | undefined }): ReactElement {
-  const { isLargeText } = useTheme();
   const { isReduceMotionEnabled } = useAccessibilitySettings();
   const styles = useThemedStyles(createStyles);
-  const height = Math.round(useWindowDimensions().height * (isLargeText ? 0.18 : 0.34));
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
 
   return (
     <Card aria-hidden style={[styles.frame, { height }]}>

@@ -6,6 +6,7 @@ import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Screen } from "@/components/common/Screen";
 import { useScanStore } from "@/context/ScanStoreContext";
+import { useTheme } from "@/context/ThemeContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { spacing } from "@/theme";
 
@@ -14,6 +15,7 @@ import { StageList } from "./StageList";
 
 export function ScanProgress({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const status = useScanStore((state) => state.status);
   // The store drops the photo once it is read, while this screen is still sliding out.
   const [photoUri] = useState(useScanStore((state) => state.photo?.uri));
@@ -23,7 +25,7 @@ export function ScanProgress({ onCancel }: { onCancel: () => void }): ReactEleme
   return (
     <Screen footer={<Button variant="outlined" label={t("common.cancel")} onPress={onCancel} />}>
       <View style={styles.content}>
-        <PhotoPreview uri={photoUri} />
+        {!isLargeText && <PhotoPreview uri={photoUri} />}
         <AppText variant="screenTitle" align="center" isHeading style={styles.title}>
           {t("processing.title")}
         </AppText>

@@ -7,7 +7,7 @@ import type { CellPosition } from "@/braille/types";
 import { AppText } from "@/components/common/AppText";
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
-import { useThemedStyles } from "@/context/ThemeContext";
+import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import { needsReview } from "@/recognition/review/reviewOrder";
 import type { Cell } from "@/storage/types";
 import { defineStyles, spacing } from "@/theme";
@@ -20,6 +20,7 @@ interface ReviewBarProps {
 /** With nothing to check the bar is neutral, never green: a clear cell can still be the wrong one. */
 export function ReviewBar({ cells, onSelect }: ReviewBarProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const styles = useThemedStyles(createStyles);
   const cellsToReview = cells.filter(needsReview);
   const count = cellsToReview.length;
@@ -34,7 +35,9 @@ export function ReviewBar({ cells, onSelect }: ReviewBarProps): ReactElement {
       style={[styles.bar, count > 0 && styles.warningBar]}
     >
       <View style={styles.summary}>
-        {count > 0 && <Icon name="alert-circle-outline" size={20} color="warningText" />}
+        {count > 0 && !isLargeText && (
+          <Icon name="alert-circle-outline" size={20} color="warningText" />
+        )}
         <AppText
           variant={count > 0 ? "label" : "caption"}
           color={count > 0 ? "warningText" : "secondaryText"}

@@ -38,7 +38,7 @@ interface ScanResultProps {
 export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { cells, warnings } = scan.reading;
+  const { cells, rotationDegrees, warnings } = scan.reading;
   const lines = useMemo(() => readSymbols(cells), [cells]);
   const selection = useCellSelection();
   const playback = useSpeechPlayback();
@@ -49,6 +49,10 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
   const scrollViewRef = useRef<ScrollView>(null);
   const pageCardY = useRef(0);
   useScanAnnouncement(scan.reading);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [rotationDegrees]);
 
   // The cell sheet covers the lower part of the screen, so the page moves to the top.
   useEffect(() => {

@@ -32,10 +32,11 @@ export function CellReading({ description }: { description: CellDescription }): 
   );
 }
 
-const PRINT_LINE_HEIGHT = 84;
+/** Leaves room for two lines of dot numbers, so the sheet keeps its height as dots change. */
+const PRINT_LINE_HEIGHT = 70;
 
 const styles = StyleSheet.create({
-  reading: { alignSelf: "stretch" },
-  value: { minHeight: PRINT_LINE_HEIGHT, justifyContent: "center" },
-  print: { fontSize: 72, lineHeight: PRINT_LINE_HEIGHT },
+  reading: { flexGrow: 1 },
+  value: { flexGrow: 1, minHeight: PRINT_LINE_HEIGHT, justifyContent: "center" },
+  print: { fontSize: 56, lineHeight: PRINT_LINE_HEIGHT },
 });

@@ -88,6 +88,5 @@ const createStyles = defineStyles(({ isLargeText }) => ({
   details: {
     alignSelf: "stretch",
     flex: isLargeText ? undefined : 1,
-    justifyContent: "space-between",
   },
 }));
