@@ -1,6 +1,5 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
-import { clampValue } from "@/recognition/math";
 import type { Point, RecognizedCell, Size, SkiaApi } from "@/recognition/types";
 
 import { getImageSize } from "./imageSize";
@@ -62,7 +61,7 @@ function getCrop(cells: readonly ThumbnailCell[], page: Size): Square {
 
   const getOffset = (start: number, end: number, first: number, pageSide: number): number => {
     const offset = end - start <= side ? (start + end - side) / 2 : Math.min(first, end - side);
-    return clampValue(offset, 0, pageSide - side);
+    return Math.max(0, Math.min(offset, pageSide - side));
   };
   return {
     x: getOffset(left, right, firstBox.x - margin, page.width),

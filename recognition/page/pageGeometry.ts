@@ -5,7 +5,6 @@ import {
   type Homography,
 } from "@/recognition/imaging/homography";
 import { scaleToLongSide } from "@/recognition/imaging/imageSize";
-import { clampValue } from "@/recognition/math";
 import type { Corners, Size } from "@/recognition/types";
 
 export const PAGE_LONG_SIDE_PX = 1600;
@@ -81,5 +80,5 @@ function estimateFocalLength(top: SideVector, left: SideVector): number {
   const squaredFocalLength =
     ((PRIOR_PERSPECTIVE * TYPICAL_FOCAL_LENGTH) ** 2 - cosine * perspective) /
     (PRIOR_PERSPECTIVE ** 2 + perspective ** 2);
-  return Math.sqrt(clampValue(squaredFocalLength, MIN_FOCAL_LENGTH ** 2, MAX_FOCAL_LENGTH ** 2));
+  return Math.min(Math.sqrt(Math.max(squaredFocalLength, MIN_FOCAL_LENGTH ** 2)), MAX_FOCAL_LENGTH);
 }
