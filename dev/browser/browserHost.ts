@@ -36,5 +36,7 @@ export async function createBrowserHost(): Promise<Host> {
     copyText: clipboard.copyText,
     deliverFile: downloadFile,
     playUtterance,
+    // Without `preventScroll`, the browser scrolls the container of a sheet that is still opening.
+    focusView: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),
   };
 }

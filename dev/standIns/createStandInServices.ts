@@ -1,6 +1,7 @@
 import { ModelLoadError } from "@/recognition/errors";
 import type { DotDetector, RecognitionServices } from "@/recognition/types";
 import type {
+  AccessibilityService,
   AccessibilitySettings,
   ClipboardService,
   KeyValueStorage,
@@ -23,6 +24,7 @@ export interface Host extends RecognitionServices, ClipboardService {
   settingsStorage: KeyValueStorage;
   storageBackend: StorageBackend;
   playUtterance: PlayUtterance;
+  focusView: AccessibilityService["focus"];
   deliverFile: (file: SharedFile) => void;
 }
 
@@ -75,7 +77,7 @@ export function createStandInServices(host: Host, scenario: Scenario): StandIns 
         return () => {};
       },
       announce: (message) => calls.announcements.push(message),
-      focus: (view) => view.focus(),
+      focus: host.focusView,
     },
   };
   return { services, calls, scenario };

@@ -35,6 +35,7 @@ export async function createTestServices(overrides: Partial<Services> = {}): Pro
       storageBackend: await createMemoryBackend(),
       copyText: async () => {},
       deliverFile: () => {},
+      focusView: (view) => view.focus(),
       // An utterance lasts until it is stopped.
       playUtterance: () => () => {},
     },
