@@ -37,7 +37,6 @@ export function PageCard({ scan, lines, selection }: PageCardProps): ReactElemen
     <Card>
       {image ? (
         <View
-          testID="page-frame"
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={[styles.frame, { height }, isRotating && styles.dimmed]}
         >

@@ -47,7 +47,7 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
   const [contentKind, setContentKind] = useState<ContentKind>("text");
   const [isExportOpen, setIsExportOpen] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
-  const pageCardY = useRef(0);
+  const [pageCardY, setPageCardY] = useState(0);
   useScanAnnouncement(scan.reading);
 
   useEffect(() => {
@@ -56,9 +56,8 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
 
   // The cell sheet covers the lower part of the screen, so the page moves to the top.
   useEffect(() => {
-    if (selection.isActive)
-      scrollViewRef.current?.scrollTo({ y: pageCardY.current, animated: false });
-  }, [selection.isActive]);
+    if (selection.isActive) scrollViewRef.current?.scrollTo({ y: pageCardY, animated: false });
+  }, [pageCardY, selection.isActive]);
 
   const speechAction: ResultAction = playback.isSpeaking
     ? { icon: "stop-circle-outline", label: t("result.stop"), onPress: playback.stop }
@@ -93,7 +92,7 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
               message={t(`result.${warning}Message`)}
             />
           ))}
-          <View onLayout={({ nativeEvent }) => (pageCardY.current = nativeEvent.layout.y)}>
+          <View onLayout={({ nativeEvent }) => setPageCardY(nativeEvent.layout.y)}>
             <PageCard scan={scan} lines={lines} selection={selection} />
           </View>
           {isLargeText && <ActionList actions={actions} />}
