@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createTestServices, TEST_PHOTO } from "@/dev/testing/createTestServices";
 import { pressControl, renderApp } from "@/dev/testing/renderApp";

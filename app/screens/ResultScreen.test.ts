@@ -200,6 +200,16 @@ describe("the cell sheet", () => {
     expect(screen.getByRole("button", { name: "be" })).toBeOnTheScreen();
   });
 
+  it("updates a later line that a correction affects", async () => {
+    await openSavedScan("⠠⠠⠠⠁\n⠃");
+    await pressControl("button", "A");
+
+    await pressControl("checkbox", "Dot 6");
+    await pressControl("button", "Done");
+
+    expect(screen.getByRole("button", { name: "b" })).toBeOnTheScreen();
+  });
+
   it("adds a missed cell after a line's end to the saved scan", async () => {
     await openSavedScan("⠓");
     await pressControl("button", "h");

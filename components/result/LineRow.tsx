@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, type AccessibilityActionEvent } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { BLANK_CELL } from "@/braille/dots";
 import { formatUnicodeLine } from "@/braille/formatBraille";
@@ -24,7 +25,23 @@ export interface LineRowProps {
   onSpeak: (text: string) => void;
 }
 
-export function LineRow({
+function listComparableValues({ line, reviewCols, ...otherProps }: LineRowProps): unknown[] {
+  const outputs = line.symbols.map((symbol) => symbol.output);
+  return [
+    line.row,
+    line.dots.join(),
+    outputs.join(),
+    reviewCols.join(),
+    ...Object.values(otherProps),
+  ];
+}
+
+/** A correction rebuilds every line but changes few, so lines are compared by value. */
+export const LineRow = memo(LineRowContent, (previous, next) =>
+  shallow(listComparableValues(previous), listComparableValues(next)),
+);
+
+function LineRowContent({
   line,
   contentKind,
   reviewCols,
