@@ -130,7 +130,7 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-const createStyles = defineStyles(({ colors }) => ({
+const createStyles = defineStyles(({ colors, isLargeText }) => ({
   container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
   background: {
@@ -152,7 +152,7 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.controlBorder,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: isLargeText ? spacing.md : spacing.lg },
   header: {
     flexDirection: "row",
     flexWrap: "wrap",

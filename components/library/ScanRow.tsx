@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 
@@ -29,21 +29,32 @@ export const ScanRow = memo(function ScanRow({
   const { isLargeText } = useTheme();
   const { isScreenReaderEnabled } = useAccessibilitySettings();
   const styles = useThemedStyles(createStyles);
+  const isSwiping = useRef(false);
   const date = formatRelativeDate(new Date(scan.createdAt), i18n.language, t);
+
+  function openScan(): void {
+    // The release that ends a swipe is not a press.
+    if (!isSwiping.current) {
+      onOpen(scan);
+    }
+  }
 
   function requestDeletion(): void {
     onDelete(scan);
   }
 
   return (
-    <SwipeToDelete onDelete={requestDeletion}>
+    <SwipeToDelete
+      onDelete={requestDeletion}
+      onSwipingChange={(value) => (isSwiping.current = value)}
+    >
       <Card style={styles.card}>
         <Touchable
           label={[scan.title, date, scan.excerpt].join(", ")}
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
           onAccessibilityAction={requestDeletion}
           onLongPress={requestDeletion}
-          onPress={() => onOpen(scan)}
+          onPress={openScan}
           style={styles.row}
         >
           <View aria-hidden style={styles.thumbnail}>

@@ -9,10 +9,16 @@ import { defineStyles, radii, spacing } from "@/theme";
 interface SwipeToDeleteProps {
   /** Called when a swipe is released past its threshold. The row then returns to its position. */
   onDelete: () => void;
+  /** Reports true from the start of a drag until the row is back in its position. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  onDelete,
+  onSwipingChange,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const { isRtl } = useTheme();
   const styles = useThemedStyles(createStyles);
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -38,7 +44,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       renderLeftActions={isRtl ? renderAction : undefined}
       renderRightActions={isRtl ? undefined : renderAction}
       overshootFriction={8}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableClose={() => onSwipingChange(false)}
       // The library positions its actions by the system's direction, which can differ from ours.
       containerStyle={{ direction: I18nManager.isRTL ? "rtl" : "ltr" }}
       childrenContainerStyle={{ direction: isRtl ? "rtl" : "ltr" }}

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { useAccessibilitySettings } from "@/context/AccessibilityContext";
-import { useThemedStyles } from "@/context/ThemeContext";
+import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import type { ScannerStatus } from "@/hooks/useScannerGuidance";
 import { defineStyles, radii, spacing } from "@/theme";
 
@@ -25,6 +25,7 @@ interface StatusPillProps {
 export function StatusPill({ status, steadySinceMs }: StatusPillProps): ReactElement {
   const { t } = useTranslation();
   const { isReduceMotionEnabled } = useAccessibilitySettings();
+  const { isLargeText } = useTheme();
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.pill}>
@@ -33,7 +34,7 @@ export function StatusPill({ status, steadySinceMs }: StatusPillProps): ReactEle
       ) : (
         <Icon name={STATUS_ICONS[status]} color="brandText" />
       )}
-      <AppText variant="label" style={styles.label}>
+      <AppText variant={isLargeText ? "captionBold" : "label"} style={styles.label}>
         {t(`scanner.${status}`)}
       </AppText>
     </View>
@@ -46,7 +47,7 @@ const createStyles = defineStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: 20,
+    paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.xl,
     backgroundColor: colors.background,

@@ -45,6 +45,6 @@ const createStyles = defineStyles(({ colors }) => ({
     width: "100%",
     alignItems: "center",
     justifyContent: "flex-end",
-    padding: spacing.md,
+    paddingBottom: spacing.md,
   },
 }));

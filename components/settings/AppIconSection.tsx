@@ -47,7 +47,10 @@ export function AppIconSection({ selectedIconId, onChange }: AppIconSectionProps
               label={t("settings.iconLabel", { number: id, name })}
               aria-checked={isSelected}
               onPress={() => selectIcon(id)}
-              style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
+              style={[
+                columnCount > 1 ? styles.tile : styles.row,
+                { width: `${Math.floor(100 / columnCount)}%` },
+              ]}
             >
               <View aria-hidden>
                 <Image source={APP_ICON_PREVIEWS[key]} style={styles.image} />
@@ -60,7 +63,8 @@ export function AppIconSection({ selectedIconId, onChange }: AppIconSectionProps
               <AppText
                 variant={isSelected ? "captionBold" : "caption"}
                 color={isSelected ? "text" : "secondaryText"}
-                align="center"
+                align={columnCount > 1 ? "center" : undefined}
+                style={styles.name}
               >
                 {name}
               </AppText>
@@ -81,6 +85,13 @@ const createStyles = defineStyles(({ colors }) => ({
     paddingVertical: spacing.md,
   },
   tile: { alignItems: "center", gap: spacing.xs },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
+  name: { flexShrink: 1 },
   image: {
     width: ICON_SIZE,
     height: ICON_SIZE,

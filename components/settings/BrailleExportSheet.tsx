@@ -15,7 +15,7 @@ export function BrailleExportSheet(visibility: SheetVisibility): ReactElement {
   return (
     <OptionSheet
       title={t("settings.brailleExport")}
-      description={t("settings.exportExample", { text: EXAMPLE.text })}
+      footnote={t("settings.exportExample", { text: EXAMPLE.text })}
       options={[
         {
           value: "unicode",

@@ -24,14 +24,14 @@ export interface SheetVisibility {
 
 interface OptionSheetProps<Value> extends SheetVisibility {
   title: string;
-  description?: string;
+  footnote: string;
   options: Option<Value>[];
   value: Value;
   onSelect: (value: Value) => void;
 }
 
 export function OptionSheet<Value extends string | null>({
-  description,
+  footnote,
   options,
   value,
   onSelect,
@@ -41,7 +41,6 @@ export function OptionSheet<Value extends string | null>({
   const styles = useThemedStyles(createStyles);
   return (
     <Sheet {...sheetProps}>
-      {description !== undefined && <AppText color="secondaryText">{description}</AppText>}
       <View role="radiogroup" aria-label={sheetProps.title} style={styles.options}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -76,19 +75,22 @@ export function OptionSheet<Value extends string | null>({
           );
         })}
       </View>
+      <AppText variant="caption" color="secondaryText">
+        {footnote}
+      </AppText>
       <Button label={t("common.done")} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }
 
-const createStyles = defineStyles(({ colors }) => ({
+const createStyles = defineStyles(({ colors, isLargeText }) => ({
   options: { gap: spacing.sm },
   option: {
     minHeight: sizes.row,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: isLargeText ? spacing.sm : spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: sizes.border,
     borderColor: colors.border,

@@ -25,7 +25,7 @@ export function VoiceSheet({
   return (
     <OptionSheet
       title={t("settings.voice")}
-      description={t("settings.voiceTip")}
+      footnote={t("settings.voiceTip")}
       options={options}
       value={selectedOption.value}
       onSelect={selectVoice}
