@@ -48,7 +48,12 @@ export function Screen({
   );
 
   return (
-    <View aria-hidden={isBehindSheet} style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      // A flattened view would be rebuilt natively each time `aria-hidden` changes.
+      collapsable={false}
+      aria-hidden={isBehindSheet}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {onBack && (
         <View style={styles.backRow}>
           <Button variant="text" icon="arrow-back" label={t("common.back")} onPress={onBack} />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View, type LayoutChangeEvent } from "react-native";
+import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 
 import { useThemedStyles } from "@/context/ThemeContext";
 import type { DetectedPage } from "@/recognition/capture/inspectPreviewFrame";
@@ -19,7 +19,7 @@ interface ViewfinderProps {
 
 export function Viewfinder({ page, statusLine, children }: ViewfinderProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const [previewWidth, setPreviewWidth] = useState(0);
+  const [previewWidth, setPreviewWidth] = useState(useWindowDimensions().width);
   const previewSize = { width: previewWidth, height: previewWidth / PREVIEW_ASPECT_RATIO };
 
   function fitPreview({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -38,7 +38,7 @@ export function Viewfinder({ page, statusLine, children }: ViewfinderProps): Rea
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  area: { flex: 1, alignItems: "center", justifyContent: "center" },
+  area: { flex: 1, overflow: "hidden", alignItems: "center", justifyContent: "center" },
   preview: { position: "absolute", overflow: "hidden", backgroundColor: colors.backdrop },
   statusLine: {
     position: "absolute",
