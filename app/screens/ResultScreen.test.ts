@@ -136,6 +136,14 @@ describe("speech and announcements", () => {
     expect(calls.spoken[0]?.text).toBe("go, unknown cell, on");
   });
 
+  it("names an unknown cell in a line's screen reader label", async () => {
+    scenario.isScreenReaderEnabled = true;
+
+    await openSavedScan("⠛⠕ ⠮");
+
+    expect(screen.getByRole("button", { name: "go, unknown cell" })).toBeOnTheScreen();
+  });
+
   it("stops speech on leaving", async () => {
     await openSavedScan("⠛⠕");
     await pressControl("button", "Speak");

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, type AccessibilityActionEvent } from "react-native";
+import { Text, View, type AccessibilityActionEvent } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import { BLANK_CELL } from "@/braille/dots";
@@ -9,6 +9,7 @@ import { describeLineCells, getSpokenLine, spellLine } from "@/braille/spokenTex
 import type { CellPosition, SymbolLine } from "@/braille/types";
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
+import { useAccessibilitySettings } from "@/context/AccessibilityContext";
 import { useThemedStyles } from "@/context/ThemeContext";
 import type { ContentKind } from "@/hooks/useScanExport";
 import { defineStyles, spacing } from "@/theme";
@@ -50,8 +51,21 @@ function LineRowContent({
   onSpeak,
 }: LineRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isScreenReaderEnabled } = useAccessibilitySettings();
   const styles = useThemedStyles(createStyles);
   const isText = contentKind === "text";
+  const spans = getLineSpans(line, contentKind, reviewCols);
+
+  /** A screen reader needs words for unknown cells; voice control needs the text as it is shown. */
+  function getLabel(): string {
+    const visibleText = spans
+      .map(({ text }) => text)
+      .join("")
+      .trim();
+    const spokenText = isText ? getSpokenLine(line) : formatUnicodeLine(line);
+    // A line of indicators has no print, so its dots name it.
+    return (isScreenReaderEnabled ? spokenText : visibleText) || describeLineCells(line);
+  }
 
   function selectFirstCell(): void {
     onSelect({ row: line.row, col: line.dots.findIndex((dots) => dots !== BLANK_CELL) });
@@ -63,20 +77,9 @@ function LineRowContent({
   }
 
   return (
-    <Touchable
-      // A line of indicators has no print, so its dots name it.
-      label={isText ? getSpokenLine(line) || describeLineCells(line) : formatUnicodeLine(line)}
-      hint={t("result.lineHint", { line: line.row + 1 })}
-      accessibilityLanguage="en"
-      accessibilityActions={[
-        { name: "spellLine", label: t("result.spellLine") },
-        { name: "speakCells", label: t("result.speakCells") },
-      ]}
-      onAccessibilityAction={handleAccessibilityAction}
-      onPress={selectFirstCell}
-      style={[styles.row, startsParagraph && styles.paragraphStart]}
-    >
+    <View style={[styles.row, startsParagraph && styles.paragraphStart]}>
       <AppText
+        aria-hidden
         variant="caption"
         color="secondaryText"
         align="center"
@@ -85,34 +88,49 @@ function LineRowContent({
       >
         {line.row + 1}
       </AppText>
-      <AppText variant={isText ? "scannedText" : "braille"} isEnglish style={styles.content}>
-        {getLineSpans(line, contentKind, reviewCols).map(({ text, isHighlighted }, index) =>
-          isHighlighted ? (
-            <Text key={index} allowFontScaling={false} style={styles.highlight}>
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
-        )}
-      </AppText>
-    </Touchable>
+      <Touchable
+        label={getLabel()}
+        hint={t("result.lineHint", { line: line.row + 1 })}
+        accessibilityLanguage="en"
+        accessibilityActions={[
+          { name: "spellLine", label: t("result.spellLine") },
+          { name: "speakCells", label: t("result.speakCells") },
+        ]}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={selectFirstCell}
+        style={styles.content}
+      >
+        <AppText variant={isText ? "scannedText" : "braille"} isEnglish>
+          {spans.map(({ text, isHighlighted }, index) =>
+            isHighlighted ? (
+              <Text key={index} allowFontScaling={false} style={styles.highlight}>
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
 
 const createStyles = defineStyles(({ colors, fontScale }) => ({
   row: {
-    // The platforms' minimum target size. The usual 48 would spread the lines too far apart.
-    minHeight: 44,
     flexDirection: "row",
     alignItems: "baseline",
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 7,
   },
   paragraphStart: { marginTop: spacing.md },
   lineNumber: { minWidth: 22 * fontScale },
-  content: { flex: 1 },
+  content: {
+    flex: 1,
+    // The platforms' minimum target size. The usual 48 would spread the lines too far apart.
+    minHeight: 44,
+    paddingVertical: 7,
+  },
   highlight: {
     color: colors.warningText,
     backgroundColor: colors.warningTint,

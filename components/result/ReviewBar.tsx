@@ -29,12 +29,8 @@ export function ReviewBar({ cells, onSelect }: ReviewBarProps): ReactElement {
   const actionColor = count > 0 ? "warningText" : "brandText";
 
   return (
-    <Touchable
-      label={`${t("result.review")}, ${summary}`}
-      onPress={() => onSelect(firstCell)}
-      style={[styles.bar, count > 0 && styles.warningBar]}
-    >
-      <View style={styles.summary}>
+    <View style={[styles.bar, count > 0 && styles.warningBar]}>
+      <View aria-hidden style={styles.summary}>
         {count > 0 && !isLargeText && (
           <Icon name="alert-circle-outline" size={20} color="warningText" />
         )}
@@ -46,13 +42,17 @@ export function ReviewBar({ cells, onSelect }: ReviewBarProps): ReactElement {
           {summary}
         </AppText>
       </View>
-      <View style={styles.action}>
+      <Touchable
+        label={`${t("result.review")}, ${summary}`}
+        onPress={() => onSelect(firstCell)}
+        style={styles.action}
+      >
         <AppText variant="label" color={actionColor}>
           {t("result.review")}
         </AppText>
         <Icon name="chevron-forward" size={18} color={actionColor} />
-      </View>
-    </Touchable>
+      </Touchable>
+    </View>
   );
 }
 
@@ -62,10 +62,15 @@ const createStyles = defineStyles(({ colors, isLargeText }) => ({
     justifyContent: "space-between",
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
   },
   warningBar: { backgroundColor: colors.warningTint },
-  summary: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  summary: {
+    flexShrink: 1,
+    paddingVertical: spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
   summaryText: { flexShrink: 1 },
   action: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 }));

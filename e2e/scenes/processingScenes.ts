@@ -18,7 +18,7 @@ async function failImport(
   await page.evaluate((changes) => {
     const { photos } = window.interline.services;
     const { pick } = photos;
-    photos.pick = async () => ({ ...(await pick())!, ...changes });
+    photos.pick = () => pick().then((photo) => Object.assign(photo!, changes));
   }, photoChanges);
   await importPage(page, t, "sample");
   await waitForText(page, t(`processing.${failure}Title`));

@@ -36,11 +36,11 @@ async function openLowConfidenceSample(page: Page, t: TFunction): Promise<void> 
   await page.evaluate(() => {
     const { scans } = window.interline.services;
     const { get } = scans;
-    scans.get = async (id) => {
-      const scan = (await get(id))!;
-      [57, 92].forEach((index) => (scan.cells[index].confidence = 0.4));
-      return scan;
-    };
+    scans.get = (id) =>
+      get(id).then((scan) => {
+        [57, 92].forEach((index) => (scan!.cells[index].confidence = 0.4));
+        return scan;
+      });
   });
   await reopenSample(page, t);
 }
@@ -83,7 +83,7 @@ export const resultScenes: Scene[] = [
     name: "result-image-missing",
     async prepare(page, t) {
       await page.evaluate(() => {
-        window.interline.services.scans.readImage = async () => null;
+        window.interline.services.scans.readImage = () => Promise.resolve(null);
       });
       await reopenSample(page, t);
     },
