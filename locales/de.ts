@@ -196,7 +196,7 @@ export const de: Translation = {
     title: "Einstellungen",
     speech: "Sprachausgabe",
     voice: "Stimme",
-    defaultVoice: "Englische Standardstimme",
+    defaultVoice: "Standard (Englisch)",
     numberedVoice: "Stimme {{number}}",
     voiceTip:
       "Tippe auf eine Stimme, um sie zu hören. Weitere englische Stimmen gibt es in den Einstellungen des Telefons.",

@@ -240,7 +240,7 @@ export const ja: Translation = {
     manila: "マニラ紙",
     slate: "点字盤",
     brailler: "点字タイプ",
-    contrast: "高コントラスト",
+    contrast: "コントラスト",
     chalkboard: "黒板",
     notebook: "ノート",
     blueprint: "青写真",

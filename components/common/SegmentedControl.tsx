@@ -57,7 +57,7 @@ const createStyles = defineStyles(({ colors }) => ({
     minWidth: "40%",
     maxWidth: "100%",
     justifyContent: "center",
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderWidth: sizes.border,
     borderColor: colors.control,
     borderRadius: radii.xl,

@@ -7,7 +7,7 @@ import { Icon, type IconName } from "@/components/common/Icon";
 import { useAccessibilitySettings } from "@/context/AccessibilityContext";
 import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import type { ScannerStatus } from "@/hooks/useScannerGuidance";
-import { defineStyles, radii, spacing } from "@/theme";
+import { defineStyles, radii, sizes, spacing } from "@/theme";
 
 import { SteadyRing } from "./SteadyRing";
 
@@ -49,6 +49,8 @@ const createStyles = defineStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
     borderRadius: radii.xl,
     backgroundColor: colors.background,
   },

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/common/AppText";
+import { ListRow } from "@/components/common/ListRow";
 
-import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 
 const STATEMENTS = [
@@ -17,9 +17,9 @@ export function PrivacySection(): ReactElement {
   return (
     <SettingsSection title={t("privacy.title")}>
       {STATEMENTS.map(({ icon, key }) => (
-        <SettingsRow key={key} icon={icon}>
+        <ListRow key={key} icon={icon}>
           <AppText>{t(key)}</AppText>
-        </SettingsRow>
+        </ListRow>
       ))}
     </SettingsSection>
   );

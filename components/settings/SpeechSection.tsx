@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/common/AppText";
+import { ListRow } from "@/components/common/ListRow";
+import { PickerRow } from "@/components/common/PickerRow";
 import { Touchable } from "@/components/common/Touchable";
 import { useSettings } from "@/hooks/useSettings";
 import { useSpeechPlayback } from "@/hooks/useSpeechPlayback";
 import { useUpdateSettings } from "@/hooks/useUpdateSettings";
 
-import { PickerRow } from "./PickerRow";
-import { SettingsRow } from "./SettingsRow";
 import { SettingsSection } from "./SettingsSection";
 import { SPEECH_SAMPLE } from "./speechSample";
 import { SpeechSlider } from "./SpeechSlider";
@@ -45,11 +45,11 @@ export function SpeechSection({ voiceLabel, onChooseVoice }: SpeechSectionProps)
         onChange={(value) => updateSettings({ pitch: value })}
       />
       <Touchable label={sampleLabel} onPress={isSpeaking ? stop : () => speak(SPEECH_SAMPLE)}>
-        <SettingsRow icon={isSpeaking ? "stop-circle-outline" : "play-circle-outline"}>
+        <ListRow icon={isSpeaking ? "stop-circle-outline" : "play-circle-outline"}>
           <AppText variant="label" color="brandText">
             {sampleLabel}
           </AppText>
-        </SettingsRow>
+        </ListRow>
       </Touchable>
     </SettingsSection>
   );

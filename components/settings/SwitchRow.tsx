@@ -4,11 +4,10 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { AppText } from "@/components/common/AppText";
 import type { IconName } from "@/components/common/Icon";
+import { ListRow } from "@/components/common/ListRow";
 import { Touchable } from "@/components/common/Touchable";
 import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import { defineStyles, radii } from "@/theme";
-
-import { SettingsRow } from "./SettingsRow";
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
@@ -37,9 +36,9 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
 
   return (
     <Touchable role="switch" label={label} aria-checked={value} onPress={() => onChange(!value)}>
-      <SettingsRow icon={icon} accessory={indicator}>
+      <ListRow icon={icon} accessory={indicator}>
         <AppText variant="label">{label}</AppText>
-      </SettingsRow>
+      </ListRow>
     </Touchable>
   );
 }

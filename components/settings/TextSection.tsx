@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PickerRow } from "@/components/common/PickerRow";
 import { useSettings } from "@/hooks/useSettings";
 import { useUpdateSettings } from "@/hooks/useUpdateSettings";
 
-import { PickerRow } from "./PickerRow";
 import { SettingsSection } from "./SettingsSection";
 import { SwitchRow } from "./SwitchRow";
 

@@ -1,18 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "@/components/common/Icon";
 import { useTheme } from "@/context/ThemeContext";
 import { sizes, spacing } from "@/theme";
 
-interface SettingsRowProps {
+import { Icon, type IconName } from "./Icon";
+
+interface ListRowProps {
   /** Omitted at large text sizes, where the text needs the width. */
   icon: IconName;
   accessory?: ReactNode;
   children: ReactNode;
 }
 
-export function SettingsRow({ icon, accessory, children }: SettingsRowProps): ReactElement {
+export function ListRow({ icon, accessory, children }: ListRowProps): ReactElement {
   const { isLargeText } = useTheme();
   return (
     <View style={styles.row}>

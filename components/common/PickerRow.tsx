@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/common/AppText";
-import { Icon, type IconName } from "@/components/common/Icon";
-import { Touchable } from "@/components/common/Touchable";
-
-import { SettingsRow } from "./SettingsRow";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { ListRow } from "./ListRow";
+import { Touchable } from "./Touchable";
 
 interface PickerRowProps {
   icon: IconName;
@@ -16,7 +15,7 @@ interface PickerRowProps {
 export function PickerRow({ icon, label, value, onPress }: PickerRowProps): ReactElement {
   return (
     <Touchable label={`${label}, ${value}`} onPress={onPress}>
-      <SettingsRow
+      <ListRow
         icon={icon}
         accessory={<Icon name="chevron-forward" size={20} color="secondaryText" />}
       >
@@ -24,7 +23,7 @@ export function PickerRow({ icon, label, value, onPress }: PickerRowProps): Reac
         <AppText variant="caption" color="secondaryText">
           {value}
         </AppText>
-      </SettingsRow>
+      </ListRow>
     </Touchable>
   );
 }
