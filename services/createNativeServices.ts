@@ -8,7 +8,7 @@ import { createRepositories } from "@/storage/createRepositories";
 
 import { accessibility } from "./accessibility";
 import { createAppIconService } from "./appIcon";
-import { camera } from "./camera/camera";
+import { createCameraService } from "./camera/camera";
 import { clipboard } from "./clipboard";
 import { openDatabaseConnection } from "./databaseConnection";
 import { createImageFileStore } from "./files/imageFileStore";
@@ -32,7 +32,7 @@ export function createNativeServices(): Services {
     dotDetector: createDotDetector(Skia, createModelRunner()),
     accessibility,
     appIcon: createAppIconService(),
-    camera,
+    camera: createCameraService(),
     clipboard,
     haptics,
     photos,

@@ -1,7 +1,15 @@
 import { render, screen } from "@testing-library/react-native";
 import { Camera, CameraView } from "expo-camera";
 
-import { camera } from "./camera";
+import type { CameraService } from "@/services/types";
+
+import { createCameraService } from "./camera";
+
+let camera: CameraService;
+
+beforeEach(() => {
+  camera = createCameraService();
+});
 
 function renderPreview() {
   const handlers = { onReady: jest.fn(), onError: jest.fn() };
@@ -44,4 +52,21 @@ it.each([
 ] as const)("%s resolves to the status from %s", async (method, libraryMethod) => {
   jest.spyOn(Camera, libraryMethod).mockResolvedValueOnce({ status: "denied" } as never);
   expect(await camera[method]()).toBe("denied");
+});
+
+describe("a denied permission that Android can ask for again", () => {
+  beforeEach(() => {
+    const response = { status: "denied", canAskAgain: true } as never;
+    jest.spyOn(Camera, "getCameraPermissionsAsync").mockResolvedValue(response);
+    jest.spyOn(Camera, "requestCameraPermissionsAsync").mockResolvedValue(response);
+  });
+
+  it("is undetermined at launch", async () => {
+    expect(await camera.getPermission()).toBe("undetermined");
+  });
+
+  it("is denied after a request", async () => {
+    await camera.requestPermission();
+    expect(await camera.getPermission()).toBe("denied");
+  });
 });
