@@ -21,6 +21,16 @@ it("opens again after a failure", async () => {
   expect(await scans.search("", 1)).toEqual([]);
 });
 
+it("retries a failed migration on the same connection", async () => {
+  const backend = await createMemoryBackend();
+  const openConnection = jest.fn(backend.openConnection);
+  jest.spyOn(backend.connection, "withTransactionAsync").mockRejectedValueOnce(new Error("Full"));
+  const { scans } = createRepositories({ ...backend, openConnection });
+  await expect(scans.search("", 1)).rejects.toThrow(DatabaseOpenError);
+  await scans.search("", 1);
+  expect(openConnection).toHaveBeenCalledTimes(1);
+});
+
 it("leaves the file of a database that fails to open unchanged", async () => {
   const backend = await createMemoryBackend();
   await backend.connection.execAsync("CREATE TABLE Report (conflictsWithMigration TEXT)");

@@ -17,26 +17,27 @@ export interface Database {
 /** Opens and migrates the database at its first use. After a failure, the next use tries again. */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
   const enqueueTask = createTaskQueue();
+  // Kept after a failed migration. On Android a second open shares the first one's native handle,
+  // which closes when either object is garbage collected.
   let connection: SqlConnection | undefined;
-  return {
-    runExclusively: (task) =>
-      enqueueTask(async () => {
-        connection ??= await openMigratedConnection(openConnection);
-        return task(connection);
-      }),
-  };
-}
+  let isMigrated = false;
 
-async function openMigratedConnection(
-  openConnection: () => Promise<SqlConnection>,
-): Promise<SqlConnection> {
-  try {
-    const connection = await openConnection();
-    // secure_delete overwrites a deleted scan's text, which would otherwise stay in free pages.
-    await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
-    await migrateDatabase(connection, MIGRATIONS);
-    return connection;
-  } catch (error) {
-    throw new DatabaseOpenError(error);
+  async function getMigratedConnection(): Promise<SqlConnection> {
+    try {
+      connection ??= await openConnection();
+      if (!isMigrated) {
+        // secure_delete overwrites a deleted scan's text, which would otherwise stay in free pages.
+        await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
+        await migrateDatabase(connection, MIGRATIONS);
+        isMigrated = true;
+      }
+      return connection;
+    } catch (error) {
+      throw new DatabaseOpenError(error);
+    }
   }
+
+  return {
+    runExclusively: (task) => enqueueTask(async () => task(await getMigratedConnection())),
+  };
 }
