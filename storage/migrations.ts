@@ -48,7 +48,8 @@ export const MIGRATIONS: readonly string[] = [
     createdAt TEXT NOT NULL,
     note TEXT NOT NULL,
     expectedText TEXT NOT NULL,
-    sharedAt TEXT
+    sharedAt TEXT,
+    subjectId TEXT
   ) STRICT;
   `,
 ];

@@ -16,7 +16,8 @@ async function setUpStorage() {
   const backend = await createMemoryBackend();
   const repositories = createRepositories(backend);
   await repositories.scans.save(createTestScan({ id: "scan-1" }), TEST_IMAGES);
-  const selectReports = () => backend.connection.getAllAsync("SELECT * FROM Report", []);
+  const selectReports = () =>
+    backend.connection.getAllAsync(`SELECT ${Object.keys(report).join()} FROM Report`, []);
   return { ...repositories, selectReports };
 }
 
@@ -44,5 +45,13 @@ it("deletes a report with its scan", async () => {
   const { reports, scans, selectReports } = await setUpStorage();
   await reports.save(report);
   await scans.delete("scan-1");
+  expect(await selectReports()).toEqual([]);
+});
+
+it("deletes a report on a draft with the scan that the draft became", async () => {
+  const { reports, scans, selectReports } = await setUpStorage();
+  await reports.save({ ...report, scanId: "draft-1" });
+  await scans.save(createTestScan({ id: "draft-1" }), TEST_IMAGES);
+  await scans.delete("draft-1");
   expect(await selectReports()).toEqual([]);
 });

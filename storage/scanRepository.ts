@@ -2,6 +2,7 @@ import { replaceCells, selectCells } from "./cellTable";
 import type { Database } from "./database";
 import { StorageFullError } from "./errors";
 import { createImageFileName, discardFiles, isImageFileName } from "./imageFiles";
+import { linkDraftReports } from "./reportRepository";
 import {
   deleteScan,
   insertScan,
@@ -64,6 +65,7 @@ export function createScanRepository(
         await commitWrite(connection, newFiles, async () => {
           await insertScan(connection, scan, fileNames);
           await replaceCells(connection, scan.id, scan.cells);
+          await linkDraftReports(connection, scan.id);
         });
       }),
 

@@ -77,7 +77,7 @@ export interface ScanRepository {
 
 export interface Report {
   id: string;
-  /** Stored as null unless it names a saved scan. */
+  /** Stored as null until the scan that it names is saved. */
   scanId: string | null;
   createdAt: string;
   note: string;
