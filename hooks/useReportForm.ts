@@ -12,7 +12,7 @@ import { useAsyncAction, type AsyncAction } from "./useAsyncAction";
 import { useToast } from "./useToast";
 
 interface ReportForm {
-  imageJpeg: Uint8Array | null;
+  hasImage: boolean;
   note: string;
   setNote: (note: string) => void;
   expectedText: string;
@@ -26,7 +26,12 @@ export function useReportForm(onShared: () => void): ReportForm {
   const { createId, reports, sharing } = useServices();
   const { showError } = useToast();
   const subject = useScanStore(
-    useShallow(({ scan, originalJpeg, failure }) => ({ scan, originalJpeg, failure })),
+    useShallow(({ scan, pageJpeg, originalJpeg, failure }) => ({
+      scan,
+      pageJpeg,
+      originalJpeg,
+      failure,
+    })),
   );
   const [note, setNote] = useState("");
   const [expectedText, setExpectedText] = useState("");
@@ -55,6 +60,6 @@ export function useReportForm(onShared: () => void): ReportForm {
     await reports.save(report).catch(() => {});
   });
 
-  const imageJpeg = selectReportImage(subject)?.jpeg ?? null;
-  return { imageJpeg, note, setNote, expectedText, setExpectedText, send };
+  const hasImage = selectReportImage(subject) !== null;
+  return { hasImage, note, setNote, expectedText, setExpectedText, send };
 }

@@ -13,8 +13,9 @@ const REPORT = {
 };
 
 function createFiles({ reading, originalJpeg = ORIGINAL_JPEG, failure = null }) {
-  const scan = reading ? { title: "Private title", reading, pageJpeg: PAGE_JPEG } : null;
-  return createReportFiles(REPORT, { scan, originalJpeg, failure }, "1.2.3");
+  const scan = reading ? { title: "Private title", reading } : null;
+  const pageJpeg = reading ? PAGE_JPEG : null;
+  return createReportFiles(REPORT, { scan, pageJpeg, originalJpeg, failure }, "1.2.3");
 }
 
 it("writes exactly the documented fields", () => {

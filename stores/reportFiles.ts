@@ -9,7 +9,7 @@ const REPORT_FORMAT_VERSION = 1;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_EXPECTED_TEXT_LENGTH = 2000;
 
-export type ReportSubject = Pick<ScanData, "scan" | "originalJpeg" | "failure">;
+export type ReportSubject = Pick<ScanData, "scan" | "pageJpeg" | "originalJpeg" | "failure">;
 
 export interface ReportImage {
   kind: "page" | "photo";
@@ -20,8 +20,12 @@ export interface ReportImage {
  * Prefers the corrected page, which the cells' boxes refer to and which omits the surroundings.
  * With no cells the crop itself may be the fault, so the whole photo is sent.
  */
-export function selectReportImage({ scan, originalJpeg }: ReportSubject): ReportImage | null {
-  if (scan?.pageJpeg && scan.reading.cells.length > 0) return { kind: "page", jpeg: scan.pageJpeg };
+export function selectReportImage({
+  scan,
+  pageJpeg,
+  originalJpeg,
+}: ReportSubject): ReportImage | null {
+  if (pageJpeg && scan && scan.reading.cells.length > 0) return { kind: "page", jpeg: pageJpeg };
   return originalJpeg && { kind: "photo", jpeg: originalJpeg };
 }
 

@@ -9,17 +9,16 @@ import type { ScanFailure } from "./scanFailure";
 export type ScanStatus =
   "idle" | "detecting" | "captured" | RecognitionStage | "converted" | "saved" | "failed";
 
-/** The scan that Result shows. */
+/**
+ * The scan that Result shows. It is passed as a prop, so it must hold no typed array: React's
+ * development build enumerates every element of a changed prop for its performance log.
+ */
 export interface OpenScan {
   id: string;
   createdAt: string;
   /** Null until the first save. */
   title: string | null;
   reading: ScanReading;
-  /** Null if a saved scan's file is missing. */
-  pageJpeg: Uint8Array | null;
-  /** The files that the next save writes. */
-  unsavedImages?: ScanImages;
 }
 
 export interface ScanData {
@@ -28,6 +27,10 @@ export interface ScanData {
   photo: Photo | null;
   /** The photo, upright and without EXIF data. Null if it is unreadable or missing. */
   originalJpeg: Uint8Array | null;
+  /** The corrected page. Null if there is no scan, or if a saved scan's file is missing. */
+  pageJpeg: Uint8Array | null;
+  /** The files that the next save writes. */
+  unsavedImages: ScanImages | undefined;
   failure: ScanFailure | null;
   scan: OpenScan | null;
   isRotating: boolean;

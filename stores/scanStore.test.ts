@@ -35,6 +35,11 @@ async function scanAndSave() {
   return scan.id;
 }
 
+function containsTypedArray(value) {
+  if (typeof value !== "object" || value === null) return false;
+  return ArrayBuffer.isView(value) || Object.values(value).some(containsTypedArray);
+}
+
 /** Calls `interrupt` during the next detection. Resolves once that recognition has ended. */
 function interruptDetection(interrupt) {
   const { detect } = services.dotDetector;
@@ -70,6 +75,12 @@ describe("reading a photo", () => {
       "converted",
       "saved",
     ]);
+  });
+
+  it("keeps image bytes out of the scan, which components receive as a prop", async () => {
+    const { scan } = await scanPhoto();
+
+    expect(containsTypedArray(scan)).toBe(false);
   });
 
   it("gives a draft with the text", async () => {

@@ -13,6 +13,8 @@ const IDLE_STATE: ScanData = {
   status: "idle",
   photo: null,
   originalJpeg: null,
+  pageJpeg: null,
+  unsavedImages: undefined,
   failure: null,
   scan: null,
   isRotating: false,
@@ -31,11 +33,16 @@ async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
   if (signal.aborted) throw new Error("Recognition was cancelled");
 }
 
-function createDraft(
+function createDraftState(
   identity: Pick<OpenScan, "id" | "createdAt" | "title">,
   { reading, images }: PhotoReading,
-): OpenScan {
-  return { ...identity, reading, pageJpeg: images.page, unsavedImages: images };
+): Partial<ScanData> {
+  return {
+    status: "converted",
+    scan: { ...identity, reading },
+    pageJpeg: images.page,
+    unsavedImages: images,
+  };
 }
 
 export function createScanStore(services: Services): StoreApi<ScanState> {
@@ -73,7 +80,7 @@ export function createScanStore(services: Services): StoreApi<ScanState> {
           createdAt: new Date().toISOString(),
           title: null,
         };
-        resetState({ status: "converted", originalJpeg, scan: createDraft(identity, result) });
+        resetState({ ...createDraftState(identity, result), originalJpeg });
       } catch (error) {
         if (!signal.aborted) set({ status: "failed", failure: getScanFailure(error) });
       }
@@ -130,7 +137,8 @@ export function createScanStore(services: Services): StoreApi<ScanState> {
         resetState({
           status: "saved",
           originalJpeg,
-          scan: { id, createdAt, title, reading, pageJpeg },
+          pageJpeg,
+          scan: { id, createdAt, title, reading },
         });
       },
 
@@ -140,7 +148,8 @@ export function createScanStore(services: Services): StoreApi<ScanState> {
 
       async saveScan(title) {
         const { signal } = abortController;
-        const { id, createdAt, reading, unsavedImages, title: storedTitle } = getOpenScan();
+        const { unsavedImages } = get();
+        const { id, createdAt, reading, title: storedTitle } = getOpenScan();
         if (storedTitle === null && unsavedImages) {
           await scans.save({ ...reading, id, createdAt, title }, unsavedImages);
         } else {
@@ -149,11 +158,7 @@ export function createScanStore(services: Services): StoreApi<ScanState> {
         if (signal.aborted) return;
         const scan = { ...getOpenScan(), title };
         const changedDuringWrite = scan.reading !== reading;
-        set(
-          changedDuringWrite
-            ? { scan }
-            : { status: "saved", scan: { ...scan, unsavedImages: undefined } },
-        );
+        set(changedDuringWrite ? { scan } : { status: "saved", scan, unsavedImages: undefined });
       },
 
       async correctDot(position, dotNumber) {
@@ -182,7 +187,7 @@ export function createScanStore(services: Services): StoreApi<ScanState> {
             onStageStart: () => yieldToEventLoop(signal),
           });
           await yieldToEventLoop(signal);
-          set({ status: "converted", isRotating: false, scan: createDraft(getOpenScan(), result) });
+          set({ ...createDraftState(getOpenScan(), result), isRotating: false });
         } catch (error) {
           if (signal.aborted) return;
           set({ isRotating: false });

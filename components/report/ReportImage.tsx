@@ -4,17 +4,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/common/Card";
+import { useScanStore } from "@/context/ScanStoreContext";
 import { useDecodedImage } from "@/hooks/useDecodedImage";
 import { getImageSize, scaleToLongSide } from "@/recognition/imaging/imageSize";
+import { selectReportImage } from "@/stores/reportFiles";
 import { radii } from "@/theme";
 
 const LONG_SIDE = 148;
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
-/** Shows all of `jpeg`, uncropped, so that the user sees everything that will be sent. */
-export function ReportImage({ jpeg }: { jpeg: Uint8Array }): ReactElement | null {
+/** Shows the report's image uncropped, so that the user sees everything that will be sent. */
+export function ReportImage(): ReactElement | null {
   const { t } = useTranslation();
-  const image = useDecodedImage(jpeg);
+  const image = useDecodedImage(useScanStore((state) => selectReportImage(state)?.jpeg ?? null));
   if (!image) return null;
 
   const size = scaleToLongSide(getImageSize(image), LONG_SIDE);

@@ -28,9 +28,9 @@ export function ReportSheet({ isOpen, onClose }: ReportSheetProps): ReactElement
   return (
     <Sheet isOpen={isOpen} title={t("report.title")} onClose={onClose}>
       <View style={styles.summary}>
-        {form.imageJpeg && <ReportImage jpeg={form.imageJpeg} />}
+        <ReportImage />
         <AppText color="secondaryText" style={styles.description}>
-          {form.imageJpeg ? t("report.description") : t("report.descriptionWithoutImage")}
+          {form.hasImage ? t("report.description") : t("report.descriptionWithoutImage")}
         </AppText>
       </View>
       <TextField

@@ -28,7 +28,7 @@ export function PageCard({ scan, lines, selection }: PageCardProps): ReactElemen
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isRotating = useScanStore((state) => state.isRotating);
-  const image = useDecodedImage(scan.pageJpeg);
+  const image = useDecodedImage(useScanStore((state) => state.pageJpeg));
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const [width, setWidth] = useState(0);
   const { cells, rotationDegrees } = scan.reading;
