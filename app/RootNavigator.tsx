@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { ToastHost } from "@/components/common/ToastHost";
 import { useAccessibilitySettings } from "@/context/AccessibilityContext";
 import { useTheme } from "@/context/ThemeContext";
+import { selectHasOpenSheet, useSheetStore } from "@/stores/sheetStore";
 
 import type { RootStackParamList } from "./routes";
 import { LibraryScreen } from "./screens/LibraryScreen";
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const { colors, isDark, isRtl } = useTheme();
   const { isReduceMotionEnabled } = useAccessibilitySettings();
+  const hasOpenSheet = useSheetStore(selectHasOpenSheet);
   // The direction follows the interface language, which is English on a phone set to Hebrew.
   const direction = isRtl ? "rtl" : "ltr";
   const navigationTheme = {
@@ -35,6 +37,9 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
+            gestureEnabled: !hasOpenSheet,
+            // iOS 26 otherwise takes any rightward drag, such as a pan of the page, as Back.
+            fullScreenGestureEnabled: false,
             animation: isReduceMotionEnabled ? "none" : "default",
           }}
         >

@@ -14,6 +14,10 @@ export const useSheetStore = create<SheetState>(() => ({
   lastPressedControl: null,
 }));
 
+export function selectHasOpenSheet(state: SheetState): boolean {
+  return state.openSheetIds.length > 0;
+}
+
 export function recordPressedControl(control: RefObject<View | null>): void {
   useSheetStore.setState({ lastPressedControl: control });
 }

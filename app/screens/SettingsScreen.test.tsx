@@ -107,3 +107,8 @@ describe("the app icon", () => {
     expect(calls.appIconIds).toEqual(expectedIconIds);
   });
 });
+
+it("disables the back gesture while a sheet is open", async () => {
+  await pressControl("button", /^Voice,/);
+  expect(screen.UNSAFE_getAllByType("RNSScreen").at(-1).props.gestureEnabled).toBe(false);
+});

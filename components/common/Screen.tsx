@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme, useThemedStyles } from "@/context/ThemeContext";
-import { useSheetStore } from "@/stores/sheetStore";
+import { selectHasOpenSheet, useSheetStore } from "@/stores/sheetStore";
 import { defineStyles, sizes, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -38,7 +38,7 @@ export function Screen({
   const { isLargeText } = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isBehindSheet = useSheetStore((state) => state.openSheetIds.length > 0);
+  const isBehindSheet = useSheetStore(selectHasOpenSheet);
   const bottomInset = { paddingBottom: insets.bottom + spacing.md };
   const isFooterPinned = Boolean(footer) && !(isLargeText && isScrollable);
   const heading = title !== undefined && (

@@ -71,10 +71,13 @@ export function SheetSurface({
 
   return (
     <View
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={isFrontmost}
       aria-hidden={!isFrontmost}
+      accessibilityViewIsModal={isFrontmost}
       onAccessibilityEscape={requestClose}
       style={styles.container}
     >
