@@ -56,11 +56,10 @@ export function SwipeToDelete({
   );
 }
 
-const createStyles = defineStyles(({ colors, isRtl }) => ({
+const createStyles = defineStyles(({ colors }) => ({
   actionArea: {
     width: 104,
-    paddingLeft: isRtl ? 0 : spacing.sm,
-    paddingRight: isRtl ? spacing.sm : 0,
+    paddingHorizontal: spacing.sm,
   },
   action: {
     flex: 1,
