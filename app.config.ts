@@ -5,6 +5,7 @@ import type { ExpoConfig } from "expo/config";
 
 import { TRANSLATIONS } from "./locales";
 import packageJson from "./package.json";
+import { withFontScaleConfigChange } from "./plugins/withFontScaleConfigChange";
 import { withOfflineRelease } from "./plugins/withOfflineRelease";
 import { withOpaqueAlternateIcons } from "./plugins/withOpaqueAlternateIcons";
 import { withoutMlKitDownload } from "./plugins/withoutMlKitDownload";
@@ -95,6 +96,6 @@ const config: ExpoConfig = {
 };
 
 export default withOpaqueAlternateIcons(
-  withoutMlKitDownload(withOfflineRelease(config)),
+  withoutMlKitDownload(withOfflineRelease(withFontScaleConfigChange(config))),
   alternateIcons,
 );

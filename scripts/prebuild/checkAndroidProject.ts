@@ -6,7 +6,8 @@ import path from "node:path";
 
 import { APP_ICONS } from "@/services/appIconCatalog";
 
-const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest;
 
 type Application = AndroidConfig.Manifest.ManifestApplication;
 
@@ -23,6 +24,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   assert.match(readText(resourceDirectory, "values/strings.xml"), /"app_name">Interline</);
   assert.equal(application.$["android:allowBackup"], "false");
   assert.equal(getMetaData(application, "expo.modules.updates.ENABLED")["android:value"], "false");
+  assert.match(getMainActivityOrThrow(manifests[0]).$["android:configChanges"] ?? "", /fontScale/);
   checkReleasePermissions(manifests);
   checkIcons(application, resourceDirectory);
   checkMlKitIsExcluded(application, projectDirectory);
