@@ -47,6 +47,13 @@ it("hides the screen behind it from the screen reader", () => {
   expect(screen.queryByRole("button", { name: "Open" })).toBeNull();
 });
 
+it("is a native modal view, so that it receives VoiceOver's escape gesture", () => {
+  expect(screen.getByLabelText("Title").props).toMatchObject({
+    accessibilityViewIsModal: true,
+    collapsable: false,
+  });
+});
+
 it("closes on Android's back button", async () => {
   const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
   act(() => void handleBackPress());
