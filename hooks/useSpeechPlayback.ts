@@ -38,18 +38,21 @@ export function useSpeechPlayback(): SpeechPlayback {
   useEffect(() => {
     if (!request) return;
     let isCurrent = true;
+    let hasEnded = false;
     const timer = setTimeout(async () => {
       try {
         await speech.speak(request.text, request.options);
       } catch {
         if (isCurrent) showError(t("result.speechFailed"));
       }
+      hasEnded = true;
       if (isCurrent) setRequest(null);
     }, request.delayMs);
     return () => {
       isCurrent = false;
       clearTimeout(timer);
-      void speech.stop();
+      // Another component's speech may have ended this one, and must not be stopped.
+      if (!hasEnded) void speech.stop();
     };
   }, [request, showError, speech, t]);
 

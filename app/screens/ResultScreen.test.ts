@@ -153,6 +153,15 @@ describe("speech and announcements", () => {
     expect(calls.speechStopCount).toBe(1);
   });
 
+  it("stops speech when a rotation replaces the text", async () => {
+    await openDraft();
+    await pressControl("button", "Speak");
+
+    await pressControl("button", "Rotate");
+
+    expect(screen.getByRole("button", { name: "Speak" })).toBeOnTheScreen();
+  });
+
   it("spells a line through its accessibility action", async () => {
     await openSavedScan("⠁\n⠠⠓⠊");
 
@@ -188,12 +197,20 @@ describe("the cell sheet", () => {
     expect(calls.announcements.at(-1)).toBe("Line 1, cell 2, dots 1 and 5, e");
   });
 
-  it("steps through the cells to check and then ends", async () => {
+  it("starts a review at the first cell that needs it", async () => {
     await openSavedScan("⠁⠮⠁⠁\n⠁⠁⠿");
 
     await pressControl("button", "Review, 2 cells to check");
+
     expect(screen.getByText("Unknown cell")).toBeOnTheScreen();
+  });
+
+  it("ends a review at the last cell that needs it", async () => {
+    await openSavedScan("⠁⠮⠁⠁\n⠁⠁⠿");
+    await pressControl("button", "Review, 2 cells to check");
+
     await pressControl("button", "Next to check");
+
     expect(screen.getByText("Crossed out")).toBeOnTheScreen();
     expect(screen.queryByText("Next to check")).toBeNull();
   });
@@ -287,6 +304,12 @@ describe("the save sheet", () => {
     expect(await services.scans.search("", 10)).toMatchObject([{ title: "Essay 1" }]);
   });
 
+  it("limits the title to 80 characters", async () => {
+    await openSaveSheet();
+
+    expect(screen.getByLabelText("Title")).toHaveProp("maxLength", 80);
+  });
+
   it("rejects a blank title", async () => {
     await openSaveSheet();
     fireEvent.changeText(screen.getByLabelText("Title"), "  ");
@@ -325,6 +348,15 @@ describe("the report sheet", () => {
     await pressControl("button", "Report incorrect Braille");
     fireEvent.changeText(screen.getByLabelText("Note (optional)"), "Faint dots");
   }
+
+  it.each([
+    ["Note (optional)", 500],
+    ["What it should say (optional)", 2000],
+  ])("limits %p to %i characters", async (label, expected) => {
+    await writeNote();
+
+    expect(screen.getByLabelText(label)).toHaveProp("maxLength", expected);
+  });
 
   it("records a shared report", async () => {
     const save = jest.spyOn(services.reports, "save");

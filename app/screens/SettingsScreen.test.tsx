@@ -36,6 +36,13 @@ describe("speech", () => {
     expect(calls.spoken).toEqual([expect.objectContaining({ voiceId: "en-GB-voice" })]);
   });
 
+  it("keeps playing a voice's sample when it interrupts another sample", async () => {
+    await pressControl("button", "Hear a sample");
+    await pressControl("button", /^Voice,/);
+    await pressControl("radio", "Voice 2");
+    expect(calls.speechStopCount).toBe(0);
+  });
+
   it("stores the voice that is pressed", async () => {
     await pressControl("button", /^Voice,/);
     await pressControl("radio", "Voice 2");

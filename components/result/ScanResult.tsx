@@ -42,6 +42,7 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
   const lines = useMemo(() => readSymbols(cells), [cells]);
   const selection = useCellSelection();
   const playback = useSpeechPlayback();
+  const { stop: stopSpeech } = playback;
   const saveForm = useSaveForm(scan);
   const { copyContent, shareContent } = useScanExport(scan);
   const [contentKind, setContentKind] = useState<ContentKind>("text");
@@ -50,9 +51,11 @@ export function ScanResult({ scan, onReport, ...screenProps }: ScanResultProps):
   const [pageCardY, setPageCardY] = useState(0);
   useScanAnnouncement(scan.reading);
 
+  // A rotation replaces the text.
   useEffect(() => {
+    stopSpeech();
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [rotationDegrees]);
+  }, [rotationDegrees, stopSpeech]);
 
   // The cell sheet covers the lower part of the screen, so the page moves to the top.
   useEffect(() => {
