@@ -1,7 +1,7 @@
 import { BLANK_CELL, FULL_CELL } from "./dots";
 import type { TranslatedCell } from "./types";
 
-export type GradeWarning = "notGrade1" | "contracted";
+type GradeWarning = "notGrade1" | "contracted";
 
 const NOT_GRADE_1_UNKNOWN_RATIO = 0.4;
 

@@ -3,7 +3,7 @@ import type { CellRole, IndicatorKind } from "./types";
 // Cells are written as dot numbers, and a hyphen joins the cells of one symbol.
 // Section numbers cite The Rules of Unified English Braille (2013).
 
-export interface SymbolDefinition {
+interface SymbolDefinition {
   notation: string;
   print: string;
   role: CellRole;

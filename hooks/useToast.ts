@@ -5,7 +5,7 @@ import { useServices } from "@/context/ServicesContext";
 
 const VISIBLE_DURATIONS_MS = { success: 2500, error: 6000 };
 
-export type ToastType = keyof typeof VISIBLE_DURATIONS_MS;
+type ToastType = keyof typeof VISIBLE_DURATIONS_MS;
 
 interface ToastActions {
   showSuccess: (message: string) => void;

@@ -13,7 +13,7 @@ import {
 } from "./scanTable";
 import type { FileStore, ScanImages, ScanRepository, SqlConnection } from "./types";
 
-export const MIN_FREE_BYTE_COUNT = 50_000_000;
+const MIN_FREE_BYTE_COUNT = 50_000_000;
 
 /** File contents by file name. */
 type NewFiles = Map<string, Uint8Array>;

@@ -9,7 +9,7 @@ const REPORT_FORMAT_VERSION = 1;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_EXPECTED_TEXT_LENGTH = 2000;
 
-export type ReportSubject = Pick<ScanData, "scan" | "pageJpeg" | "originalJpeg" | "failure">;
+type ReportSubject = Pick<ScanData, "scan" | "pageJpeg" | "originalJpeg" | "failure">;
 
 export interface ReportImage {
   kind: "page" | "photo";

@@ -36,7 +36,7 @@ export interface ScanData {
   isRotating: boolean;
 }
 
-export interface ScanActions {
+interface ScanActions {
   startDetecting(): void;
   stopDetecting(): void;
   /** Takes ownership of `photo`'s temporary file. */

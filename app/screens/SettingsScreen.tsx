@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/routes";
+import { AppText } from "@/components/common/AppText";
 import { ConfirmationSheet } from "@/components/common/ConfirmationSheet";
 import { Screen } from "@/components/common/Screen";
 import { AboutSection } from "@/components/settings/AboutSection";
@@ -40,7 +41,10 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
 
   return (
     <>
-      <Screen title={t("settings.title")} onBack={navigation.goBack}>
+      <Screen onBack={navigation.goBack}>
+        <AppText variant="screenTitle" isHeading>
+          {t("settings.title")}
+        </AppText>
         <SpeechSection
           voiceLabel={voiceOptions.selectedOption.label}
           onChooseVoice={() => setOpenSheet("voice")}

@@ -4,7 +4,7 @@ import { Text, type TextProps } from "react-native";
 import { useTheme } from "@/context/ThemeContext";
 import { getTextStyle, type ColorName, type TextVariant } from "@/theme";
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: "center";

@@ -11,7 +11,6 @@ import { Touchable, type TouchableProps } from "./Touchable";
 interface ButtonProps extends Pick<TouchableProps, "label" | "hint" | "onPress" | "style"> {
   variant?: "filled" | "outlined" | "text";
   icon?: IconName;
-  isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
 }
@@ -20,7 +19,6 @@ export function Button({
   label,
   variant = "filled",
   icon,
-  isDisabled = false,
   isBusy = false,
   style,
   ...touchableProps
@@ -31,7 +29,7 @@ export function Button({
   return (
     <Touchable
       label={label}
-      disabled={isDisabled || isBusy}
+      disabled={isBusy}
       aria-busy={isBusy}
       style={[styles.button, styles[variant], style]}
       {...touchableProps}

@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 const CIRCLE_SIZE = 52;
 
-interface IconButtonProps extends Pick<TouchableProps, "label" | "hint" | "onPress" | "style"> {
+interface IconButtonProps extends Pick<TouchableProps, "label" | "onPress" | "style"> {
   icon: IconName;
   variant?: "plain" | "circle";
   /** Prints `label` under the icon. */

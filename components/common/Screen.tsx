@@ -7,11 +7,9 @@ import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import { selectHasOpenSheet, useSheetStore } from "@/stores/sheetStore";
 import { defineStyles, sizes, spacing } from "@/theme";
 
-import { AppText } from "./AppText";
 import { Button } from "./Button";
 
 interface ScreenProps {
-  title?: string;
   /** Shows the back row. */
   onBack?: () => void;
   /** A control at the end of the back row. */
@@ -26,7 +24,6 @@ interface ScreenProps {
 }
 
 export function Screen({
-  title,
   onBack,
   headerAction,
   footer,
@@ -41,11 +38,6 @@ export function Screen({
   const isBehindSheet = useSheetStore(selectHasOpenSheet);
   const bottomInset = { paddingBottom: insets.bottom + spacing.md };
   const isFooterPinned = Boolean(footer) && !(isLargeText && isScrollable);
-  const heading = title !== undefined && (
-    <AppText variant="screenTitle" isHeading>
-      {title}
-    </AppText>
-  );
 
   return (
     <View
@@ -65,15 +57,11 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !isFooterPinned && !bottomBar && bottomInset]}
         >
-          {heading}
           {children}
           {!isFooterPinned && footer}
         </ScrollView>
       ) : (
-        <View style={styles.screen}>
-          {heading}
-          {children}
-        </View>
+        <View style={styles.screen}>{children}</View>
       )}
       {isFooterPinned && <View style={[styles.footer, bottomInset]}>{footer}</View>}
       {Boolean(bottomBar) && (

@@ -26,8 +26,6 @@ export interface SheetSurfaceProps {
   headerAccessory?: ReactNode;
   /** If false, the screen behind the sheet stays undimmed and takes touches. */
   hasBackdrop?: boolean;
-  /** If false, neither a swipe nor a press on the backdrop closes the sheet. */
-  isDismissible?: boolean;
   children: ReactNode;
 }
 
@@ -37,7 +35,6 @@ export function SheetSurface({
   onClose,
   headerAccessory,
   hasBackdrop = true,
-  isDismissible = true,
   children,
 }: SheetSurfaceProps): ReactElement {
   const { accessibility } = useServices();
@@ -83,11 +80,7 @@ export function SheetSurface({
     >
       {hasBackdrop && (
         <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
-          <Pressable
-            tabIndex={-1}
-            onPress={isDismissible ? requestClose : Keyboard.dismiss}
-            style={StyleSheet.absoluteFill}
-          />
+          <Pressable tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
         </Animated.View>
       )}
       <BottomSheet
@@ -99,7 +92,7 @@ export function SheetSurface({
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         animationConfigs={SHEET_ANIMATION}
-        enablePanDownToClose={isDismissible}
+        enablePanDownToClose
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.md}

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useState, type ReactElement } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { View, type TextInputProps } from "react-native";
 
 import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -15,20 +15,13 @@ interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onB
   maxLength: number;
   /** Shown under the field, and announced. */
   error?: string | null;
-  /** Makes the enclosing sheet rise above the keyboard. */
-  isInSheet?: boolean;
 }
 
-export function TextField({
-  label,
-  error = null,
-  isInSheet = false,
-  ...inputProps
-}: TextFieldProps): ReactElement {
+/** Must be inside a `Sheet`, which it keeps above the keyboard. */
+export function TextField({ label, error = null, ...inputProps }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   useAnnouncement(error);
 
   return (
@@ -39,7 +32,7 @@ export function TextField({
           {`${inputProps.value.length}/${inputProps.maxLength}`}
         </AppText>
       </View>
-      <Input
+      <BottomSheetTextInput
         aria-label={label}
         allowFontScaling={false}
         cursorColor={colors.brandText}

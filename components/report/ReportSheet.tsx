@@ -39,7 +39,6 @@ export function ReportSheet({ isOpen, onClose }: ReportSheetProps): ReactElement
         onChangeText={form.setNote}
         maxLength={MAX_NOTE_LENGTH}
         multiline
-        isInSheet
       />
       <TextField
         label={t("report.expectedText")}
@@ -50,7 +49,6 @@ export function ReportSheet({ isOpen, onClose }: ReportSheetProps): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
         multiline
-        isInSheet
       />
       <ButtonRow>
         <Button variant="outlined" label={t("common.cancel")} onPress={onClose} />

@@ -28,7 +28,6 @@ export function SaveSheet({ form }: { form: SaveForm }): ReactElement {
         error={form.error === "titleRequired" ? t("save.titleRequired") : null}
         returnKeyType="done"
         selectTextOnFocus
-        isInSheet
       />
       {isStorageFull && (
         <WarningCard title={t("save.storageFull")} message={t("save.storageFullMessage")} />

@@ -2,7 +2,7 @@ import { formatUnicodeLine } from "@/braille/formatBraille";
 import type { SymbolLine } from "@/braille/types";
 import type { ContentKind } from "@/hooks/useScanExport";
 
-export interface LineSpan {
+interface LineSpan {
   text: string;
   isHighlighted: boolean;
 }

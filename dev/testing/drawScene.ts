@@ -4,7 +4,7 @@ import { renderImage } from "@/recognition/imaging/renderImage";
 import { withDisposal } from "@/recognition/imaging/withDisposal";
 import type { Corner, Corners, Size, SkiaApi } from "@/recognition/types";
 
-export const SCENE_SIZE: Size = { width: 480, height: 640 };
+const SCENE_SIZE: Size = { width: 480, height: 640 };
 export const PAGE_CORNERS = createRectangle(90, 110, 300, 420);
 
 const CLUTTER_COLORS = [

@@ -1,10 +1,10 @@
 /** One step of an alignment. An index is null where that string has no character. */
-export interface AlignedPair {
+interface AlignedPair {
   actualIndex: number | null;
   expectedIndex: number | null;
 }
 
-export interface Alignment {
+interface Alignment {
   /** The Levenshtein distance. */
   editCount: number;
   pairs: AlignedPair[];

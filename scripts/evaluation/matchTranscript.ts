@@ -12,7 +12,7 @@ export interface TranscriptMatch {
 }
 
 /** Trims each line, drops the empty ones and collapses each run of blanks to one space. */
-export function normalizeBraille(braille: string): string {
+function normalizeBraille(braille: string): string {
   return braille
     .split("\n")
     .map((line) => line.replace(/[ \u2800]+/g, " ").trim())

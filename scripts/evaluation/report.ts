@@ -14,7 +14,7 @@ export const TABLE_HEADING = formatRow(
   COLUMN_WIDTHS,
 );
 
-export interface ReportRow {
+interface ReportRow {
   text: string;
   isPassing: boolean;
 }

@@ -8,7 +8,7 @@ export interface IconDesign {
   monochrome?: string;
 }
 
-export type DrawAt = (x: number, y: number) => string;
+type DrawAt = (x: number, y: number) => string;
 
 /** The centres of dots 1 to 6. */
 const DOT_CENTERS = [39, 61].flatMap((x) => [39, 58, 77].map((y) => ({ x, y })));

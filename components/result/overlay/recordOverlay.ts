@@ -39,7 +39,7 @@ interface DrawingContext {
   dotPitch: number;
 }
 
-export interface OverlayContent {
+interface OverlayContent {
   cells: readonly EditableCell[];
   lines: readonly SymbolLine[];
   /** Null hides the letters and tags. */

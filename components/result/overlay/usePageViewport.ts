@@ -22,7 +22,7 @@ const PAN_MIN_DISTANCE = 6;
 /** A focused point sits above the view's centre, which a sheet covers on a small phone. */
 const FOCUS_HEIGHT_RATIO = 0.36;
 
-export interface PageViewport {
+interface PageViewport {
   viewport: SharedValue<Viewport>;
   gesture: ComposedGesture;
   zoomBy: (factor: number) => void;
