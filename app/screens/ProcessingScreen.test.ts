@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { createFakeDotDetector, HELLO_DOTS, TWELVE_DOTS } from "@/dev/fakes/fakeDotDetector";
 import { createTestServices, TEST_PHOTO } from "@/dev/testing/createTestServices";
 import { pressControl, renderApp } from "@/dev/testing/renderApp";
 import { ImageDecodeError } from "@/recognition/errors";
@@ -32,13 +33,19 @@ it("shows the stage that is running", async () => {
   expect(screen.getByLabelText("Converting, waiting")).toBeOnTheScreen();
 });
 
-it("opens Result when the page is read", async () => {
+it.each([
+  ["Hello", HELLO_DOTS],
+  ["12", TWELVE_DOTS],
+  ["No Braille found.", []],
+])("opens Result with %p when the page is read", async (expected, dots) => {
+  services.dotDetector = createFakeDotDetector(dots);
+
   await importPhoto();
 
-  expect(screen.getByText("Hello")).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-it("abandons the photo on Cancel", async () => {
+it("discards the photo on Cancel", async () => {
   const discard = jest.spyOn(services.photos, "discard");
   scenario.stalls = ["model"];
   await importPhoto();
