@@ -12,7 +12,7 @@ import { RootNavigator } from "./RootNavigator";
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactElement {
-  // If a font fails to load, the system font stands in for it.
+  // If a font fails to load, text falls back to the system font.
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   return (
     <AppProviders services={services}>

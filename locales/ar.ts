@@ -129,7 +129,7 @@ export const ar: Translation = {
     manyDots: "النقاط {{otherDots}} و{{lastDot}}",
     noDots: "بلا نقاط",
     readAs: "قُرئت",
-    notSure: "غير مؤكدة",
+    lowConfidence: "غير مؤكدة",
     edited: "معدّلة",
     unknown: "خلية غير معروفة",
     crossedOut: "مشطوبة",

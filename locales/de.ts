@@ -123,7 +123,7 @@ export const de: Translation = {
     manyDots: "Punkte {{otherDots}} und {{lastDot}}",
     noDots: "keine Punkte",
     readAs: "Gelesen als",
-    notSure: "Unsicher",
+    lowConfidence: "Unsicher",
     edited: "Geändert",
     unknown: "Unbekannte Zelle",
     crossedOut: "Getilgt",

@@ -118,7 +118,7 @@ export const en = {
     manyDots: "dots {{otherDots}} and {{lastDot}}",
     noDots: "no dots",
     readAs: "Read as",
-    notSure: "Not sure",
+    lowConfidence: "Not sure",
     edited: "Edited",
     unknown: "Unknown cell",
     crossedOut: "Crossed out",

@@ -123,7 +123,7 @@ export const es: Translation = {
     manyDots: "puntos {{otherDots}} y {{lastDot}}",
     noDots: "sin puntos",
     readAs: "Leída como",
-    notSure: "Dudosa",
+    lowConfidence: "Dudosa",
     edited: "Editada",
     unknown: "Celda desconocida",
     crossedOut: "Tachada",

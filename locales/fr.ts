@@ -125,7 +125,7 @@ export const fr: Translation = {
     manyDots: "points {{otherDots}} et {{lastDot}}",
     noDots: "aucun point",
     readAs: "Lue comme",
-    notSure: "Douteuse",
+    lowConfidence: "Douteuse",
     edited: "Modifiée",
     unknown: "Cellule inconnue",
     crossedOut: "Raturée",

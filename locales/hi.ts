@@ -118,7 +118,7 @@ export const hi: Translation = {
     manyDots: "बिंदु {{otherDots}} और {{lastDot}}",
     noDots: "कोई बिंदु नहीं",
     readAs: "पढ़ा गया",
-    notSure: "अस्पष्ट",
+    lowConfidence: "अस्पष्ट",
     edited: "बदला गया",
     unknown: "अज्ञात सेल",
     crossedOut: "काटा हुआ",

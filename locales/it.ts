@@ -125,7 +125,7 @@ export const it: Translation = {
     manyDots: "punti {{otherDots}} e {{lastDot}}",
     noDots: "nessun punto",
     readAs: "Letta come",
-    notSure: "Incerta",
+    lowConfidence: "Incerta",
     edited: "Modificata",
     unknown: "Cella sconosciuta",
     crossedOut: "Cancellata",

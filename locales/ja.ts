@@ -123,7 +123,7 @@ export const ja: Translation = {
     manyDots: "{{otherDots}}, {{lastDot}}の点",
     noDots: "点なし",
     readAs: "読み取り結果",
-    notSure: "要確認",
+    lowConfidence: "要確認",
     edited: "修正済み",
     unknown: "不明なマス",
     crossedOut: "メの字消し",

@@ -119,7 +119,7 @@ export const ko: Translation = {
     manyDots: "{{otherDots}}, {{lastDot}}점",
     noDots: "점 없음",
     readAs: "인식 결과",
-    notSure: "불확실",
+    lowConfidence: "불확실",
     edited: "수정됨",
     unknown: "알 수 없는 칸",
     crossedOut: "지운 칸",

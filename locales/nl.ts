@@ -125,7 +125,7 @@ export const nl: Translation = {
     manyDots: "punten {{otherDots}} en {{lastDot}}",
     noDots: "geen punten",
     readAs: "Gelezen als",
-    notSure: "Onzeker",
+    lowConfidence: "Onzeker",
     edited: "Gewijzigd",
     unknown: "Onbekende cel",
     crossedOut: "Doorgehaald",

@@ -128,7 +128,7 @@ export const pl: Translation = {
     manyDots: "punkty {{otherDots}} i {{lastDot}}",
     noDots: "brak punktów",
     readAs: "Odczytano jako",
-    notSure: "Niepewny",
+    lowConfidence: "Niepewny",
     edited: "Zmieniony",
     unknown: "Nieznany znak",
     crossedOut: "Skreślony",

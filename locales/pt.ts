@@ -124,7 +124,7 @@ export const pt: Translation = {
     manyDots: "pontos {{otherDots}} e {{lastDot}}",
     noDots: "sem pontos",
     readAs: "Lida como",
-    notSure: "Duvidosa",
+    lowConfidence: "Duvidosa",
     edited: "Editada",
     unknown: "Cela desconhecida",
     crossedOut: "Rasurada",

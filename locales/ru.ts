@@ -128,7 +128,7 @@ export const ru: Translation = {
     manyDots: "точки {{otherDots}} и {{lastDot}}",
     noDots: "нет точек",
     readAs: "Прочитано как",
-    notSure: "Неясно",
+    lowConfidence: "Неясно",
     edited: "Изменено",
     unknown: "Неизвестный знак",
     crossedOut: "Зачёркнуто",

@@ -122,7 +122,7 @@ export const tr: Translation = {
     manyDots: "noktalar {{otherDots}} ve {{lastDot}}",
     noDots: "nokta yok",
     readAs: "Okunan",
-    notSure: "Belirsiz",
+    lowConfidence: "Belirsiz",
     edited: "Düzenlendi",
     unknown: "Bilinmeyen hücre",
     crossedOut: "Karalanmış",

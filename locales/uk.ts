@@ -127,7 +127,7 @@ export const uk: Translation = {
     manyDots: "крапки {{otherDots}} і {{lastDot}}",
     noDots: "немає крапок",
     readAs: "Прочитано як",
-    notSure: "Нечітко",
+    lowConfidence: "Нечітко",
     edited: "Змінено",
     unknown: "Невідомий знак",
     crossedOut: "Закреслено",

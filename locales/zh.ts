@@ -115,7 +115,7 @@ export const zh: Translation = {
     manyDots: "{{otherDots}}, {{lastDot}} 点",
     noDots: "无点",
     readAs: "识别为",
-    notSure: "不确定",
+    lowConfidence: "不确定",
     edited: "已修改",
     unknown: "未知的方",
     crossedOut: "已涂改",

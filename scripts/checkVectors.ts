@@ -8,7 +8,7 @@ import { translateCells } from "@/braille/translateCells";
 const vectorSchema = z.object({ braille: z.string(), text: z.string() });
 
 /** Removes the differences between print forms that Braille does not record. */
-function foldPrint(text: string): string {
+function normalizePrint(text: string): string {
   return text
     .normalize("NFC")
     .replace(/[“”]/g, '"')
@@ -28,7 +28,7 @@ function checkVectors(path: string): number {
   lines.forEach((line, index) => {
     const { braille, text: expected } = vectorSchema.parse(JSON.parse(line));
     const { text: actual } = translateCells(parseBraille(braille));
-    if (foldPrint(actual) === foldPrint(expected)) return;
+    if (normalizePrint(actual) === normalizePrint(expected)) return;
     failureCount++;
     console.error(`Line ${index + 1}: ${JSON.stringify({ braille, expected, actual })}`);
   });

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/routes";
-import { CameraNotice } from "@/components/scanner/CameraNotice";
+import { CameraFallback } from "@/components/scanner/CameraFallback";
 import { LiveScanner } from "@/components/scanner/LiveScanner";
 import type { ScannerViewProps } from "@/components/scanner/types";
 import { useScanStore } from "@/context/ScanStoreContext";
@@ -39,11 +39,11 @@ export function ScannerScreen({ navigation }: ScreenProps<"Scanner">): ReactElem
 
   function renderContent(): ReactElement {
     if (permission === "undetermined") {
-      return <CameraNotice reason={permission} onResolve={requestPermission} {...sharedProps} />;
+      return <CameraFallback reason={permission} onResolve={requestPermission} {...sharedProps} />;
     }
     if (permission === "denied") {
       return (
-        <CameraNotice
+        <CameraFallback
           reason={permission}
           onResolve={() => void camera.openSystemSettings()}
           {...sharedProps}
@@ -52,7 +52,7 @@ export function ScannerScreen({ navigation }: ScreenProps<"Scanner">): ReactElem
     }
     if (hasCameraFailed) {
       return (
-        <CameraNotice
+        <CameraFallback
           reason="unavailable"
           onResolve={() => setHasCameraFailed(false)}
           {...sharedProps}

@@ -11,7 +11,7 @@ import { spacing } from "@/theme";
 import { ScanRow, type ScanRowActions } from "./ScanRow";
 import { SearchField } from "./SearchField";
 
-const NOTICE_ICONS = {
+const EMPTY_STATE_ICONS = {
   empty: "albums-outline",
   noMatches: "search-outline",
   loadFailed: "alert-circle-outline",
@@ -24,8 +24,8 @@ interface ScanListProps extends ScanRowActions {
 export function ScanList({ library, ...rowActions }: ScanListProps): ReactElement {
   const { t } = useTranslation();
   const { status, query } = library;
-  const notice = status === "loading" || status === "loaded" ? null : status;
-  useAnnouncement(notice && t(`library.${notice}Title`));
+  const emptyReason = status === "loading" || status === "loaded" ? null : status;
+  useAnnouncement(emptyReason && t(`library.${emptyReason}Title`));
 
   return (
     <FlatList
@@ -50,11 +50,11 @@ export function ScanList({ library, ...rowActions }: ScanListProps): ReactElemen
         </View>
       }
       ListEmptyComponent={
-        notice && (
+        emptyReason && (
           <EmptyState
-            icon={NOTICE_ICONS[notice]}
-            title={t(`library.${notice}Title`)}
-            message={t(`library.${notice}Message`)}
+            icon={EMPTY_STATE_ICONS[emptyReason]}
+            title={t(`library.${emptyReason}Title`)}
+            message={t(`library.${emptyReason}Message`)}
           />
         )
       }

@@ -17,7 +17,7 @@ interface ReviewBarProps {
   onSelect: (position: CellPosition) => void;
 }
 
-/** With nothing to check the bar is neutral, never green: a clear cell can still be the wrong one. */
+/** With no cell to review the bar is neutral: high confidence does not imply correct Braille. */
 export function ReviewBar({ cells, onSelect }: ReviewBarProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();

@@ -29,7 +29,7 @@ export function SpeechSlider({ label, value, onChange }: SpeechSliderProps): Rea
     changeValue(value + (nativeEvent.actionName === "increment" ? step : -step));
   }
 
-  // The native slider announces a percentage, so the row is the accessible element in its place.
+  // The native slider announces a percentage, so the row is the accessible element instead.
   return (
     <View
       accessible

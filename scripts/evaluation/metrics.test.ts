@@ -20,11 +20,11 @@ it("pools the cell error rate over pages by their lengths", () => {
   expect(METRICS.cellErrorRate.compute(pages).value).toBe(0.05);
 });
 
-it("counts the highlighted share of the wrong cells that were reported", () => {
+it("computes the highlighted ratio of the wrong cells that were reported", () => {
   expect(METRICS.highlightedErrors.compute([PAGE])).toEqual({ value: 0.5, detail: "1/2" });
 });
 
-it("counts the highlighted share of all reported cells", () => {
+it("computes the highlighted ratio of all reported cells", () => {
   expect(METRICS.highlightedCells.compute([PAGE])).toEqual({ value: 0.25, detail: "1/4" });
 });
 

@@ -11,7 +11,7 @@ export const MAX_CORNER_ERROR = 0.03;
 /** The name of a rendered short page ends with its light's azimuth, which is 0° at the top. */
 const TOP_LIGHT_SUFFIX = "-light-000";
 
-export interface MetricValue {
+interface MetricValue {
   value: number;
   /** The counts behind the value, such as "22/24". */
   detail: string;
@@ -53,13 +53,13 @@ export const METRICS = {
     title: "wrong cells that are highlighted",
     bound: "min",
     unit: "percent",
-    compute: (pages) => computeHighlightedShare(poolOutcomes(pages).filter(isError), 1),
+    compute: (pages) => computeHighlightedRatio(poolOutcomes(pages).filter(isError), 1),
   },
   highlightedCells: {
     title: "cells that are highlighted",
     bound: "max",
     unit: "percent",
-    compute: (pages) => computeHighlightedShare(poolOutcomes(pages), 0),
+    compute: (pages) => computeHighlightedRatio(poolOutcomes(pages), 0),
   },
   exactPages: definePageMetric("pages exactly right", "min", isExact),
   exactTopLitPages: {
@@ -67,7 +67,7 @@ export const METRICS = {
     bound: "min",
     unit: "percent",
     compute: (pages) =>
-      computePageShare(
+      computePageRatio(
         pages.filter((page) => page.name.endsWith(TOP_LIGHT_SUFFIX)),
         isExact,
       ),
@@ -100,10 +100,10 @@ function definePageMetric(
   bound: Metric["bound"],
   predicate: (page: PageScore) => boolean,
 ): Metric {
-  return { title, bound, unit: "percent", compute: (pages) => computePageShare(pages, predicate) };
+  return { title, bound, unit: "percent", compute: (pages) => computePageRatio(pages, predicate) };
 }
 
-function computePageShare(
+function computePageRatio(
   pages: readonly PageScore[],
   predicate: (page: PageScore) => boolean,
 ): MetricValue {
@@ -111,7 +111,7 @@ function computePageShare(
 }
 
 /** Counts only the non-blank cells that were reported: a missed cell has no confidence. */
-function computeHighlightedShare(
+function computeHighlightedRatio(
   outcomes: readonly CellOutcome[],
   emptyValue: number,
 ): MetricValue {

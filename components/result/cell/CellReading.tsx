@@ -32,7 +32,7 @@ export function CellReading({ description }: { description: CellDescription }): 
   );
 }
 
-/** Leaves room for two lines of dot numbers, so the sheet keeps its height as dots change. */
+/** Also the minimum height of a cell's name, so that the sheet keeps its height between cells. */
 const PRINT_LINE_HEIGHT = 70;
 
 const styles = StyleSheet.create({

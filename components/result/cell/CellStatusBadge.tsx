@@ -8,7 +8,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { radii, spacing } from "@/theme";
 
 const APPEARANCES = {
-  notSure: { icon: "alert-circle-outline", color: "warningText", background: "warningTint" },
+  lowConfidence: { icon: "alert-circle-outline", color: "warningText", background: "warningTint" },
   edited: { icon: "pencil-outline", color: "text", background: "control" },
 } as const;
 

@@ -13,7 +13,7 @@ export interface CellDescription {
   print: string;
   /** Explains a cell that `print` does not. */
   name: string | null;
-  status: "notSure" | "edited" | null;
+  status: "lowConfidence" | "edited" | null;
   /** For the screen reader, as in "Line 5, cell 6, dots 1 and 5, e". */
   summary: string;
 }
@@ -40,7 +40,7 @@ function getCellName(t: TFunction, dots: number, symbol: BrailleSymbol | undefin
 
 function getCellStatus(cell: Cell): CellDescription["status"] {
   if (isEdited(cell)) return "edited";
-  return isLowConfidence(cell) ? "notSure" : null;
+  return isLowConfidence(cell) ? "lowConfidence" : null;
 }
 
 export function describeCell(

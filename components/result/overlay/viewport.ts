@@ -29,8 +29,8 @@ function clamp(value: number, min: number, max: number): number {
 /** Centres a span that is shorter than the view, and keeps a longer one over the whole view. */
 function clampOffset(offset: number, start: number, length: number, viewLength: number): number {
   "worklet";
-  const slack = viewLength - length;
-  return slack >= 0 ? slack / 2 - start : clamp(offset, slack - start, -start);
+  const spareLength = viewLength - length;
+  return spareLength >= 0 ? spareLength / 2 - start : clamp(offset, spareLength - start, -start);
 }
 
 function clampViewport({ x, y, scale }: Viewport, limits: ViewportLimits): Viewport {

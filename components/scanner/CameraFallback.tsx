@@ -9,26 +9,26 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { ScannerHeader } from "./ScannerHeader";
 import type { ScannerViewProps } from "./types";
 
-const NOTICES = {
+const FALLBACKS = {
   undetermined: { icon: "camera-outline", actionKey: "scanner.continue" },
   denied: { icon: "videocam-off-outline", actionKey: "scanner.openSettings" },
   unavailable: { icon: "alert-circle-outline", actionKey: "common.retry" },
 } as const;
 
-interface CameraNoticeProps extends ScannerViewProps {
-  reason: keyof typeof NOTICES;
+interface CameraFallbackProps extends ScannerViewProps {
+  reason: keyof typeof FALLBACKS;
   onResolve: () => void;
 }
 
-/** Takes the place of the live view while the camera cannot run. */
-export function CameraNotice({
+/** Replaces the live view while the camera cannot run. */
+export function CameraFallback({
   reason,
   onResolve,
   photoInput,
   ...headerProps
-}: CameraNoticeProps): ReactElement {
+}: CameraFallbackProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, actionKey } = NOTICES[reason];
+  const { icon, actionKey } = FALLBACKS[reason];
   const title = t(`scanner.${reason}Title`);
   useAnnouncement(title);
 
