@@ -1,11 +1,12 @@
 import { estimateDotLattice } from "./dots/dotLattice";
-import { splitDotSides } from "./dots/dotSides";
 import { fitGrid } from "./grid/fitGrid";
 import type { GridCell } from "./grid/types";
-import { chooseOrientation, type Orientation } from "./orientation/chooseOrientation";
-import { chooseRectoSide } from "./orientation/chooseRectoSide";
-import { getUprightAngle } from "./orientation/scoreOrientations";
-import type { Dot, RecognitionOptions } from "./types";
+import { convertToRadians } from "./math";
+import type { Orientation } from "./orientation/chooseOrientation";
+import { interpretDots } from "./orientation/interpretDots";
+import type { Dot, RecognitionOptions, RotationDegrees } from "./types";
+
+const ROTATIONS: readonly RotationDegrees[] = [0, 90, 180, 270];
 
 /** Lengths are in pixels of the image that the dots were detected in. */
 export interface DotReading extends Orientation {
@@ -15,21 +16,27 @@ export interface DotReading extends Orientation {
   angleRadians: number;
 }
 
+function createEmptyReading(rotationDegrees: RotationDegrees = 0): DotReading {
+  const angleRadians = convertToRadians(rotationDegrees);
+  return { rotationDegrees, isMirrored: false, cells: [], dotPitch: 0, angleRadians };
+}
+
 /** Groups the recto dots into the cells of the upright page. */
 export function readDots(
   dots: readonly Dot[],
   options: Pick<RecognitionOptions, "rotationDegrees"> = {},
 ): DotReading {
-  const lattice = estimateDotLattice(dots);
-  if (lattice) {
-    const recto = chooseRectoSide(splitDotSides(dots, lattice.dotPitch));
-    const orientation = chooseOrientation(recto, lattice, options.rotationDegrees);
-    const angleRadians = getUprightAngle(lattice, orientation.rotationDegrees);
-    const { cells } = fitGrid(recto.dots, lattice.dotPitch, angleRadians);
-    if (cells.length > 0)
-      return { ...orientation, cells, dotPitch: lattice.dotPitch, angleRadians };
-  }
-  const rotationDegrees = options.rotationDegrees ?? 0;
-  const angleRadians = (rotationDegrees * Math.PI) / 180;
-  return { rotationDegrees, isMirrored: false, cells: [], dotPitch: 0, angleRadians };
+  const measuredLattice = estimateDotLattice(dots);
+  if (!measuredLattice) return createEmptyReading(options.rotationDegrees);
+
+  const rotations = options.rotationDegrees === undefined ? ROTATIONS : [options.rotationDegrees];
+  const { lattice, rectoDots, rotationDegrees, isMirrored } = interpretDots(
+    dots,
+    measuredLattice,
+    rotations,
+  );
+  const angleRadians = convertToRadians(rotationDegrees) - lattice.skewRadians;
+  const cells = fitGrid(rectoDots, lattice.dotPitch, angleRadians);
+  if (cells.length === 0) return createEmptyReading(options.rotationDegrees);
+  return { rotationDegrees, isMirrored, cells, dotPitch: lattice.dotPitch, angleRadians };
 }

@@ -44,6 +44,8 @@ export interface Dot extends Point {
   shadingY: number;
   /** Log-odds that the dot is raised, judged from its own appearance. */
   convexity: number;
+  /** The range of brightness across the dot, relative to its brightest part. Always positive. */
+  contrast: number;
 }
 
 export interface DotDetector {

@@ -1,6 +1,7 @@
 """Array types and the numeric helpers that the renderer and the trainer share."""
 
-from typing import Any
+from collections.abc import Sequence
+from typing import Any, TypeVar
 
 import cv2
 import numpy as np
@@ -9,6 +10,11 @@ from numpy.typing import NDArray
 
 Array = NDArray[Any]
 Shape = tuple[int, ...]
+Item = TypeVar("Item")
+
+
+def create_empty_points() -> Array:
+    return np.zeros((0, 2))
 
 
 def blur_image(image: Array, sigma: float) -> Array:
@@ -27,6 +33,10 @@ def scale_points(points: Array, scale: float) -> Array:
 
 def create_rotation(radians: float) -> Array:
     return np.array([[np.cos(radians), -np.sin(radians)], [np.sin(radians), np.cos(radians)]])
+
+
+def sample_item(rng: Generator, items: Sequence[Item]) -> Item:
+    return items[int(rng.integers(len(items)))]
 
 
 def sample_log_uniform(rng: Generator, low: float, high: float) -> float:

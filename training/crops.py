@@ -1,25 +1,38 @@
 """Augmented training crops."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 import cv2
 import numpy as np
 from numpy.random import Generator
 
-from training.arrays import Array, blur_image, create_rotation, sample_log_uniform, sample_noise
+from training.arrays import (
+    Array,
+    blur_image,
+    create_rotation,
+    sample_item,
+    sample_log_uniform,
+    sample_noise,
+)
 from training.network import NOMINAL_DOT_PITCH
 from training.rendering.camera import apply_motion_blur, encode_jpeg, sample_shadow, sharpen_image
 from training.samples import Sample
 
 CROP_SIZE = 112
-TYPICAL_DOT_CONTRAST = 25
+# In grey levels. Fainter dots would teach the network to take JPEG artefacts for dots.
+MIN_DOT_CONTRAST = 6
+TYPICAL_DOT_CONTRAST = 18
+# Share of a sample's crops that are drawn at each of its error points, and at all of them.
+ERROR_CROP_RATE = 0.04
+MAX_ERROR_CROP_RATE = 0.5
 
 
 def sample_dot_pitch(rng: Generator) -> float:
     """Return a pitch near the nominal one, or one that only has to be measured for a rescale."""
-    if rng.random() < 0.15:
-        return sample_log_uniform(rng, 5.5, 24)
-    return NOMINAL_DOT_PITCH * sample_log_uniform(rng, 0.8, 1.25)
+    if rng.random() < 0.12:
+        return sample_log_uniform(rng, 5.5, 28)
+    return NOMINAL_DOT_PITCH * sample_log_uniform(rng, 0.77, 1.4)
 
 
 def sample_orientation(rng: Generator) -> Array:
@@ -31,10 +44,19 @@ def sample_orientation(rng: Generator) -> Array:
 def sample_centre(rng: Generator, sample: Sample, crop_extent: float) -> Array:
     size = np.array(sample.image.shape[::-1])
     centre = rng.uniform(0, size)
-    if len(sample.points) and rng.random() < 0.75:
-        centre = rng.choice(sample.points) + rng.uniform(-0.4, 0.4, 2) * crop_extent
-    margin = np.minimum(crop_extent, size) / 2
+    if rng.random() < min(ERROR_CROP_RATE * len(sample.error_points), MAX_ERROR_CROP_RATE):
+        centre = rng.choice(sample.error_points)
+    elif len(sample.points) and rng.random() < 0.7:
+        centre = rng.choice(sample.points)
+    centre = centre + rng.uniform(-0.35, 0.35, 2) * crop_extent
+    margin = np.minimum(0.9 * crop_extent, size) / 2
     return np.clip(centre, margin, size - margin)
+
+
+def warp_image(image: Array, transform: Array, size: int, interpolation: int) -> Array:
+    return cv2.warpAffine(
+        image, transform, (size, size), flags=interpolation, borderMode=cv2.BORDER_REPLICATE
+    )
 
 
 def crop_sample(rng: Generator, sample: Sample) -> Sample:
@@ -44,12 +66,9 @@ def crop_sample(rng: Generator, sample: Sample) -> Sample:
     orientation = sample_orientation(rng)
     linear = scale * orientation @ (np.eye(2) + rng.normal(0, 0.04, (2, 2)))
     translation = CROP_SIZE / 2 - linear @ sample_centre(rng, sample, CROP_SIZE / scale)
-    image = cv2.warpAffine(
-        sample.image,
-        np.column_stack([linear, translation]),
-        (CROP_SIZE, CROP_SIZE),
-        flags=cv2.INTER_CUBIC if rng.random() < 0.4 else cv2.INTER_LINEAR,
-        borderMode=cv2.BORDER_REPLICATE,
+    interpolation = cv2.INTER_CUBIC if rng.random() < 0.5 else cv2.INTER_LINEAR
+    image = warp_image(
+        sample.image, np.column_stack([linear, translation]), CROP_SIZE, interpolation
     )
     points = sample.points @ linear.T + translation
     is_visible = (abs(points - CROP_SIZE / 2) < CROP_SIZE / 2 + 3).all(axis=1)
@@ -63,11 +82,16 @@ def crop_sample(rng: Generator, sample: Sample) -> Sample:
     )
 
 
-def overlay_ink(rng: Generator, crop: Sample, print_sample: Sample) -> Sample:
-    """Multiply `crop` by a piece of a photo of print or handwriting."""
-    ink = crop_sample(rng, print_sample).image
-    reflectance = np.minimum(ink / (np.median(ink) + 1), 1)
-    return replace(crop, image=crop.image * (1 - rng.uniform(0.1, 0.7) * (1 - reflectance)))
+def crop_ink(rng: Generator, print_samples: Sequence[Sample]) -> Sample:
+    """Return a crop of print or handwriting, faded to anything from ink to light pencil."""
+    crop = crop_sample(rng, sample_item(rng, print_samples))
+    paper_level = float(np.percentile(crop.image, 70))
+    opacity = sample_log_uniform(rng, 0.12, 1)
+    return replace(crop, image=paper_level + opacity * (crop.image - paper_level))
+
+
+def overlay_ink(crop: Sample, ink: Sample) -> Sample:
+    return replace(crop, image=crop.image * np.minimum(ink.image / (np.median(ink.image) + 1), 1))
 
 
 def measure_dot_contrast(image: Array, points: Array) -> float:
@@ -77,6 +101,18 @@ def measure_dot_contrast(image: Array, points: Array) -> float:
     ranges = cv2.morphologyEx(image, cv2.MORPH_GRADIENT, np.ones((7, 7), np.uint8))
     x, y = np.clip(points.astype(int), 0, CROP_SIZE - 1).T
     return max(float(np.median(ranges[y, x])), 1)
+
+
+def compress_image(rng: Generator, image: Array, quality: int) -> Array:
+    """Apply JPEG at a random scale and angle, since the app resamples a photo after decoding it."""
+    photo_size = round(CROP_SIZE * sample_log_uniform(rng, 0.8, 1.5))
+    padding = photo_size // 6
+    centre = (CROP_SIZE / 2, CROP_SIZE / 2)
+    transform = cv2.getRotationMatrix2D(centre, rng.normal(0, 4), photo_size / CROP_SIZE)
+    transform[:, 2] += (photo_size + padding - CROP_SIZE) / 2
+    photo = warp_image(image, transform, photo_size + padding, cv2.INTER_CUBIC)
+    decoded = np.asarray(cv2.imdecode(encode_jpeg(photo, quality), cv2.IMREAD_GRAYSCALE))
+    return warp_image(decoded, cv2.invertAffineTransform(transform), CROP_SIZE, cv2.INTER_LINEAR)
 
 
 def degrade_image(rng: Generator, crop: Sample, severity: float) -> Array:
@@ -90,18 +126,19 @@ def degrade_image(rng: Generator, crop: Sample, severity: float) -> Array:
     if rng.random() < 0.15:
         penumbra_width = sample_log_uniform(rng, 2, 40)
         image *= sample_shadow(rng, image.shape, rng.uniform(0.1, 0.6), penumbra_width)
-    if rng.random() < 0.6 * severity:
+    if rng.random() < 0.45 * severity:
         image = blur_image(image, rng.triangular(0.3, 0.5, 1.6))
     if rng.random() < 0.15 * severity:
         image = apply_motion_blur(rng, image, rng.uniform(2, 5))
     dot_contrast = measure_dot_contrast(image, crop.points)
+    if dot_contrast < MIN_DOT_CONTRAST:
+        image = sharpen_image(image, MIN_DOT_CONTRAST / dot_contrast - 1, 4)
     if rng.random() < severity:
         noise_level = min(sample_log_uniform(rng, 0.3, 5), dot_contrast * rng.uniform(0.05, 0.16))
         image += noise_level * sample_noise(rng, image.shape, rng.uniform(1, 2))
     if rng.random() < 0.4:
         image = sharpen_image(image, rng.uniform(0.2, 1.5), rng.uniform(0.7, 2))
     if rng.random() < 0.7 * severity:
-        min_quality = np.interp(dot_contrast, [4, 10, 30], [90, 72, 45])
-        jpeg = encode_jpeg(image, round(rng.uniform(min_quality, 96)))
-        image = np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_GRAYSCALE), np.float32)
+        min_quality = np.interp(dot_contrast, [MIN_DOT_CONTRAST, 12, 30], [88, 70, 45])
+        image = compress_image(rng, image, round(rng.uniform(min_quality, 95)))
     return np.clip(np.rint(image), 0, 255)

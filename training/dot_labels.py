@@ -5,6 +5,7 @@ of verso dots. The peaks supply the exact positions and the verso dots.
 """
 
 import itertools
+from dataclasses import replace
 
 import numpy as np
 from scipy.spatial import KDTree
@@ -15,10 +16,13 @@ from training.samples import Sample, create_sample
 # Dot pitch as a share of a box's width and height. The sources follow no single convention.
 WIDTH_RATIOS = np.arange(0.4, 0.76, 0.04)
 HEIGHT_RATIOS = np.arange(0.26, 0.43, 0.015)
+MAX_FITTED_CELL_COUNT = 80
 # Distances are in dot pitches.
 MATCH_DISTANCE = 0.38
+MIN_VERSO_DISTANCE = 0.28
 NEIGHBOUR_DISTANCE = 3
 CERTAIN_CONFIDENCE = 0.6
+EASY_CONFIDENCE = 0.85
 MIN_MATCH_RATE = 0.6
 # A page with fewer verso peaks than this share of its recto dots is single-sided.
 MIN_INTERPOINT_SHARE = 0.1
@@ -34,6 +38,7 @@ def get_box_dots(cells: Array, ratios: Array) -> tuple[Array, Array]:
 def fit_box_ratios(cells: Array, peak_points: Array) -> Array:
     tree = KDTree(peak_points)
     max_distance = np.median(cells[:, 3]) / 8
+    cells = cells[:: 1 + len(cells) // MAX_FITTED_CELL_COUNT]
     candidates = np.array(list(itertools.product(WIDTH_RATIOS, HEIGHT_RATIOS)))
     errors = [
         np.minimum(tree.query(get_box_dots(cells, ratios)[0])[0], max_distance).mean()
@@ -73,6 +78,16 @@ def find_unlabelled_braille(cells: Array, peaks: Array, dot_pitch: float) -> Arr
     return is_outside & (counts >= 3)
 
 
+def find_error_points(sample: Sample, recto_peaks: Array) -> Array:
+    """Return the recto dots that have no confident peak, and the peaks that are no dot."""
+    max_distance = MATCH_DISTANCE * sample.dot_pitch
+    recto_points = sample.points[sample.sides == 1]
+    confident_points = recto_peaks[recto_peaks[:, 2] > EASY_CONFIDENCE, :2]
+    is_missed = KDTree(confident_points).query(recto_points)[0] > max_distance
+    is_false = KDTree(sample.points).query(recto_peaks[:, :2])[0] > max_distance
+    return np.concatenate([recto_points[is_missed], recto_peaks[is_false, :2]])
+
+
 def label_dots(image: Array, cells: Array, peaks: Array, is_fully_labelled: bool) -> Sample | None:
     """Return None if the peaks do not agree with the boxes."""
     if len(peaks) == 0 or len(cells) == 0:
@@ -84,7 +99,8 @@ def label_dots(image: Array, cells: Array, peaks: Array, is_fully_labelled: bool
     if match_rate < MIN_MATCH_RATE:
         return None
 
-    is_unmatched = KDTree(recto_points).query(peaks[:, :2])[0] > MATCH_DISTANCE * dot_pitch
+    distances = KDTree(recto_points).query(peaks[:, :2])[0] / dot_pitch
+    is_unmatched = distances > np.where(is_verso, MIN_VERSO_DISTANCE, MATCH_DISTANCE)
     verso_peaks, other_peaks = peaks[is_unmatched & is_verso], peaks[is_unmatched & ~is_verso]
     is_certain_verso = is_fully_labelled & (verso_peaks[:, 2] > CERTAIN_CONFIDENCE)
     if is_certain_verso.sum() < MIN_INTERPOINT_SHARE * len(recto_points):
@@ -96,4 +112,5 @@ def label_dots(image: Array, cells: Array, peaks: Array, is_fully_labelled: bool
     sides = np.repeat([1, -1, 0], [len(recto_points), len(verso_peaks), len(other_peaks)])
     is_certain = sides == 1
     is_certain[sides == -1] = is_certain_verso
-    return create_sample(image, dot_pitch, points, sides, is_certain)
+    sample = create_sample(image, dot_pitch, points, sides, is_certain)
+    return replace(sample, error_points=find_error_points(sample, peaks[~is_verso]))

@@ -11,7 +11,7 @@ import tensorflow as tf
 
 from training.arrays import Array
 from training.crops import crop_sample, degrade_image
-from training.network import NETWORK_NAME, build_network, predict_maps
+from training.network import NETWORK_NAME, OUTPUT_LAYER_NAME, build_network, predict_maps
 from training.peaks import extract_peaks
 from training.rendered_samples import render_sample
 
@@ -32,7 +32,7 @@ class TileDetector(keras.Layer):
     def call(self, pixels: tf.Tensor) -> tf.Tensor:
         luma_kernel = tf.reshape(LUMA_WEIGHTS, (1, 1, 4, 1))
         grey = tf.nn.conv2d(tf.cast(pixels, tf.float32), luma_kernel, 1, "VALID")
-        return extract_peaks(predict_maps(self.network, grey), MAX_DOT_COUNT)
+        return extract_peaks(grey, predict_maps(self.network, grey), MAX_DOT_COUNT)
 
 
 def generate_calibration_tiles() -> Iterator[list[Array]]:
@@ -44,19 +44,21 @@ def generate_calibration_tiles() -> Iterator[list[Array]]:
         yield [cv2.cvtColor(cv2.resize(mosaic, (TILE_SIZE, TILE_SIZE)), cv2.COLOR_GRAY2RGBA)[None]]
 
 
+def is_hidden_layer(tensor_name: str) -> bool:
+    return NETWORK_NAME in tensor_name and OUTPUT_LAYER_NAME not in tensor_name
+
+
 def convert_model(model: keras.Model) -> bytes:
-    """Quantize the network to 8 bits. Normalization and peak coordinates stay in float32."""
+    """Quantize the hidden layers to 8 bits, which is too coarse for logits and coordinates."""
     converter = tf.lite.TFLiteConverter.from_keras_model(model)
     tensors = tf.lite.Interpreter(model_content=converter.convert()).get_tensor_details()
-    float_nodes = [tensor["name"] for tensor in tensors if NETWORK_NAME not in tensor["name"]]
+    float_nodes = [tensor["name"] for tensor in tensors if not is_hidden_layer(tensor["name"])]
     converter.optimizations = [tf.lite.Optimize.DEFAULT]
     converter.representative_dataset = generate_calibration_tiles
     debugger = tf.lite.experimental.QuantizationDebugger(
         converter=converter,
         debug_dataset=generate_calibration_tiles,
-        debug_options=tf.lite.experimental.QuantizationDebugOptions(
-            denylisted_nodes=float_nodes, denylisted_ops=["STRIDED_SLICE", "TOPK_V2"]
-        ),
+        debug_options=tf.lite.experimental.QuantizationDebugOptions(denylisted_nodes=float_nodes),
     )
     return bytes(debugger.get_nondebug_quantized_model())
 

@@ -5,6 +5,7 @@ from pathlib import Path
 
 import keras
 import numpy as np
+from scipy.special import expit
 
 from training.arrays import Array, resize_image
 from training.dot_labels import label_dots
@@ -19,11 +20,12 @@ PARTLY_LABELLED_SET_NAME = "closeups"
 
 
 def detect_peaks(network: keras.Model, image: Array) -> Array:
-    """Return the rows of `extract_peaks`, with the centre of the top left pixel at (0, 0)."""
+    """Return the rows of `extract_peaks`, with confidences and integer pixel centres."""
     padded = np.pad(image, [(0, -length % 16) for length in image.shape], mode="edge")
-    maps = predict_maps(network, padded[None, :, :, None].astype(np.float32))
-    peaks: Array = extract_peaks(maps, padded.size // 64).numpy()
+    images = padded[None, :, :, None].astype(np.float32)
+    peaks: Array = extract_peaks(images, predict_maps(network, images), padded.size // 64).numpy()
     peaks[:, :2] -= 0.5
+    peaks[:, 2] = expit(peaks[:, 2])
     return peaks[peaks[:, 2] > MIN_PEAK_CONFIDENCE]
 
 

@@ -4,7 +4,7 @@ import tensorflow as tf
 
 from training.targets import Targets
 
-LOSS_WEIGHTS = {"heatmap": 0.15, "peak": 1.0, "shading": 0.6, "convexity": 0.5}
+LOSS_WEIGHTS = {"heatmap": 0.07, "peak": 1.0, "shading": 0.5, "convexity": 0.2}
 # Losses are sums divided by this many dots a crop, so sparse crops do not weigh more.
 NOMINAL_DOT_COUNT = 30
 CROSS_LIGHT_PENALTY = 0.02

@@ -5,10 +5,11 @@ import tensorflow as tf
 from keras import layers
 
 NETWORK_NAME = "dot_network"
+OUTPUT_LAYER_NAME = "output_logits"
 # Input pixels for each output pixel, along one axis.
 OUTPUT_STRIDE = 2
 # The dot pitch in pixels that the network is most accurate at.
-NOMINAL_DOT_PITCH = 10.5
+NOMINAL_DOT_PITCH = 11.0
 # Output channels: detection logit, shading x, shading y and convexity logit.
 OUTPUT_CHANNEL_COUNT = 4
 
@@ -56,12 +57,12 @@ def build_network() -> keras.Model:
     contrast = keras.Input((None, None, 1))
     stride_2 = apply_convolution(contrast, 16, 4, 2)
     stride_4 = apply_residual_block(apply_convolution(stride_2, 32, 4, 2))
-    stride_8 = apply_convolution(stride_4, 48, 3, 2)
+    stride_8 = apply_residual_block(apply_convolution(stride_4, 48, 3, 2))
     stride_16 = apply_residual_block(apply_convolution(stride_8, 48, 3, 2))
     stride_8 = apply_residual_block(merge_context(stride_8, stride_16))
     stride_4 = apply_residual_block(merge_context(stride_4, stride_8))
-    stride_4 = apply_convolution(stride_4, 48, 1)
-    outputs = layers.Conv2D(4 * OUTPUT_CHANNEL_COUNT, 1)(stride_4)
+    stride_4 = apply_convolution(apply_residual_block(stride_4), 48, 1)
+    outputs = layers.Conv2D(4 * OUTPUT_CHANNEL_COUNT, 1, name=OUTPUT_LAYER_NAME)(stride_4)
     return keras.Model(contrast, outputs, name=NETWORK_NAME)
 
 

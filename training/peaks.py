@@ -22,18 +22,31 @@ def find_local_maxima(logits: tf.Tensor) -> tf.Tensor:
     return ranks >= tf.nn.max_pool2d(ranks, 3, 1, "SAME")
 
 
-def extract_peaks(maps: tf.Tensor, peak_count: int) -> tf.Tensor:
-    """Return rows of (x, y, confidence, shading x, shading y, convexity), most confident first.
+def get_local_extremes(images: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+    """Return the darkest and the brightest grey level within a dot's width of each map pixel."""
+    reduced = tf.nn.avg_pool2d(images, OUTPUT_STRIDE, OUTPUT_STRIDE, "VALID")
+    return -tf.nn.max_pool2d(-reduced, 3, 1, "SAME"), tf.nn.max_pool2d(reduced, 3, 1, "SAME")
 
-    `maps` is a batch of one. The centre of the top left input pixel is at (0.5, 0.5).
+
+def extract_peaks(images: tf.Tensor, maps: tf.Tensor, peak_count: int) -> tf.Tensor:
+    """Return rows of (x, y, logit, shading x, shading y, convexity, contrast), highest logit first.
+
+    `images` and `maps` are batches of one. The centre of the top left image pixel is (0.5, 0.5).
     """
-    logits = maps[..., :1]
+    # The converter would quantize a slice here, so a convolution selects the first channel.
+    selector = tf.reshape(tf.one_hot(0, OUTPUT_CHANNEL_COUNT), (1, 1, -1, 1))
+    logits = tf.nn.conv2d(maps, selector, 1, "VALID")
     peak_logits = tf.reshape(tf.where(find_local_maxima(logits), logits, SUPPRESSED_LOGIT), [-1])
-    top_logits, indices = tf.math.top_k(peak_logits, peak_count)
+    _, indices = tf.math.top_k(peak_logits, peak_count)
+
+    def gather_rows(values: tf.Tensor) -> tf.Tensor:
+        return tf.gather(tf.reshape(values, [-1, values.shape[-1]]), indices)
 
     column_count = maps.shape[2]
     map_points = tf.cast(tf.stack([indices % column_count, indices // column_count], 1), tf.float32)
-    moments = tf.gather(tf.reshape(get_peak_moments(logits), [-1, 3]), indices)
+    moments = gather_rows(get_peak_moments(logits))
     points = (map_points + 0.5 + moments[:, :2] / (moments[:, 2:] + 1e-6)) * OUTPUT_STRIDE
-    outputs = tf.gather(tf.reshape(maps, [-1, OUTPUT_CHANNEL_COUNT]), indices)
-    return tf.concat([points, tf.sigmoid(top_logits)[:, None], outputs[:, 1:]], axis=1)
+    darkest, brightest = (gather_rows(levels) for levels in get_local_extremes(images))
+    return tf.concat(
+        [points, gather_rows(maps), (brightest - darkest + 1) / (brightest + 8)], axis=1
+    )

@@ -6,12 +6,13 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-from training.arrays import Array
+from training.arrays import Array, create_empty_points, resize_image
 from training.network import NOMINAL_DOT_PITCH
 from training.samples import Sample, create_sample
 
 BRAILLE_SET_NAMES = ("books", "slate", "uploads", "closeups")
 PRINT_SET_NAME = "no-braille"
+PRINT_SCALES = (1.3, 0.9, 0.6, 0.4, 0.25)
 
 
 def list_photos(data_directory: Path, set_name: str) -> list[Path]:
@@ -32,11 +33,17 @@ def read_cells(photo_path: Path) -> Array:
     return np.array(labels["cells"], dtype=np.float64).reshape(-1, 5)
 
 
+def create_negative_sample(image: Array) -> Sample:
+    no_sides, no_flags = np.zeros(0), np.zeros(0, bool)
+    return create_sample(image, NOMINAL_DOT_PITCH, create_empty_points(), no_sides, no_flags)
+
+
 def load_print_samples(data_directory: Path) -> list[Sample]:
-    no_points, no_sides, no_flags = np.zeros((0, 2)), np.zeros(0), np.zeros(0, bool)
+    """Return the photos without Braille, also reduced as the search for a close-up reduces them."""
     return [
-        create_sample(read_photo(path), NOMINAL_DOT_PITCH, no_points, no_sides, no_flags)
+        create_negative_sample(resize_image(read_photo(path), scale))
         for path in list_photos(data_directory, PRINT_SET_NAME)
+        for scale in PRINT_SCALES
     ]
 
 

@@ -1,15 +1,17 @@
 """Training samples from the renderer: small pieces of random sheets."""
 
+from dataclasses import replace
+
 import numpy as np
 from numpy.random import Generator
 
-from training.arrays import Array, sample_line_distance, sample_log_uniform
+from training.arrays import Array, create_empty_points, sample_line_distance, sample_log_uniform
 from training.rendering.camera import quantize_image
 from training.rendering.layout import Spacing, get_dot_positions, sample_spacing
 from training.rendering.lighting import sample_lights
 from training.rendering.relief import PIXELS_PER_MM, sample_dot_profile
-from training.rendering.sheet import Sheet, create_empty_positions, render_sheet
-from training.rendering.surfaces import sample_surface_renderer
+from training.rendering.sheet import Sheet, render_sheet
+from training.rendering.surfaces import render_clutter, sample_surface_renderer
 from training.rendering.text import encode_text, sample_english, sample_random_cells
 from training.samples import Sample, create_sample
 
@@ -17,6 +19,7 @@ SHEET_SIZE_MM = 56
 LINE_COUNT = 6
 COLUMN_COUNT = 12
 PAPER_LEVEL = 150
+OVERHEAD_LIGHT_RATE = 0.15
 
 
 def sample_positions(rng: Generator, spacing: Spacing) -> Array:
@@ -30,10 +33,12 @@ def sample_positions(rng: Generator, spacing: Spacing) -> Array:
 
 
 def sample_verso_offset(rng: Generator, spacing: Spacing) -> Array:
-    """Return about half a dot pitch on both axes, or an offset into the gap between cells."""
+    """Return about half a dot pitch on both axes, or on one, as a misregistered press gives."""
     offset = rng.choice([-0.5, 0.5], 2) + rng.normal(0, 0.07, 2)
-    if rng.random() < 0.2:
-        offset = np.array([-0.7, rng.uniform(-0.6, 0.6)])
+    if rng.random() < 0.25:
+        offset = np.array([rng.uniform(-0.9, -0.5), rng.uniform(-0.6, 0.6)])
+    elif rng.random() < 0.3:
+        offset *= [rng.uniform(0, 1), rng.uniform(0.75, 1)]
     return offset * spacing.dot_pitch
 
 
@@ -42,13 +47,17 @@ def sample_count(rng: Generator, probability: float, max_count: int) -> int:
 
 
 def sample_sheet(rng: Generator, spacing: Spacing) -> Sheet:
-    kind = rng.choice(["recto", "interpoint", "verso", "blank"], p=[0.38, 0.35, 0.21, 0.06])
-    recto_dots = verso_dots = create_empty_positions()
+    kind = rng.choice(["recto", "interpoint", "verso", "blank"], p=[0.42, 0.38, 0.1, 0.1])
+    recto_dots = verso_dots = create_empty_points()
     if kind in ("recto", "interpoint"):
         recto_dots = sample_positions(rng, spacing)
     if kind in ("verso", "interpoint"):
         verso_dots = sample_positions(rng, spacing) + sample_verso_offset(rng, spacing)
     is_erased = rng.random(len(recto_dots)) < rng.choice([0, 0, 0.06])
+    lights = sample_lights(rng, 70)
+    # The two sides of an interpoint sheet cannot be told apart under a flash or a ceiling lamp.
+    if kind == "recto" and rng.random() < OVERHEAD_LIGHT_RATE:
+        lights = tuple(replace(light, elevation_degrees=rng.uniform(68, 89)) for light in lights)
     return Sheet(
         width=SHEET_SIZE_MM,
         height=SHEET_SIZE_MM,
@@ -57,7 +66,7 @@ def sample_sheet(rng: Generator, spacing: Spacing) -> Sheet:
         erased_dots=recto_dots[is_erased],
         pin_holes=rng.uniform(0, SHEET_SIZE_MM, (sample_count(rng, 0.25, 4), 2)),
         dot_profile=sample_dot_profile(rng),
-        lights=sample_lights(rng, 70 if kind == "interpoint" else 88),
+        lights=lights,
         grain=sample_log_uniform(rng, 0.001, 0.011),
         crease_count=sample_count(rng, 0.3, 4),
         pen_stroke_count=sample_count(rng, 0.15, 12),
@@ -69,7 +78,8 @@ def sample_sheet(rng: Generator, spacing: Spacing) -> Sheet:
 def add_table(rng: Generator, radiance: Array, points: Array) -> tuple[Array, Array]:
     """Replace one side of a random edge with a table, and flag the `points` left on the paper."""
     distances = sample_line_distance(rng, radiance.shape)
-    table = sample_surface_renderer(rng)(rng, radiance.shape) * rng.uniform(0.15, 1.1)
+    render_table = render_clutter if rng.random() < 0.4 else sample_surface_renderer(rng)
+    table = render_table(rng, radiance.shape) * rng.uniform(0.15, 1.1)
     table *= 1 - rng.uniform(0, 0.6) / (1 + (distances / rng.uniform(2, 12)) ** 2)
     table_coverage = np.clip(distances, 0, 1)
     x, y = np.rint(points).astype(int).T

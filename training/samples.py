@@ -1,12 +1,12 @@
 """A labelled grey image, from a photo or from the renderer."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 import cv2
 import numpy as np
 from scipy.spatial.distance import cdist
 
-from training.arrays import Array, blur_image
+from training.arrays import Array, blur_image, create_empty_points
 
 # The light direction is averaged over a Gaussian window of this many dot pitches.
 LIGHT_WINDOW_SIGMA = 9
@@ -14,7 +14,7 @@ LIGHT_WINDOW_SIGMA = 9
 
 @dataclass(frozen=True)
 class Sample:
-    """Every array but `image` has one row a dot."""
+    """`points`, `sides`, `is_certain` and `light_vectors` have one row a dot."""
 
     image: Array
     dot_pitch: float
@@ -25,6 +25,8 @@ class Sample:
     is_certain: Array
     # Vectors toward the light, of length 1 in directional light and near 0 in flat light.
     light_vectors: Array
+    # Positions at which an earlier network was wrong. Crops are drawn there more often.
+    error_points: Array = field(default_factory=create_empty_points)
 
 
 def estimate_light_vectors(image: Array, dot_pitch: float, points: Array, sides: Array) -> Array:

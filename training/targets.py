@@ -12,8 +12,12 @@ from training.samples import Sample
 MAP_SIZE = CROP_SIZE // OUTPUT_STRIDE
 # Standard deviation of a dot's heatmap peak, in dot pitches.
 PEAK_SIGMA = 0.15
+# In map pixels. A wider peak would have several local maxima after quantization.
+PEAK_SIGMA_LIMITS = (0.65, 1.0)
+# Extra weight where a recto and a verso peak overlap, so that neither hides the other.
+OVERLAP_WEIGHT = 25
 # A pixel is background where the peak of every dot, certain or not, is below this value.
-BACKGROUND_THRESHOLD = 0.06
+BACKGROUND_THRESHOLD = 0.03
 
 
 class Targets(NamedTuple):
@@ -39,14 +43,19 @@ def create_crop_targets(crop_index: int, crop: Sample) -> Targets:
     map_points = scale_points(crop.points, 1 / OUTPUT_STRIDE)
     is_inside = ((map_points > 0.5) & (map_points < MAP_SIZE - 1.5)).all(axis=1)
     is_certain = crop.is_certain & is_inside
-    sigma = max(PEAK_SIGMA * crop.dot_pitch / OUTPUT_STRIDE, 0.65)
-    heatmap = draw_peaks(map_points[is_certain], sigma)
-    is_labelled = draw_peaks(map_points[~is_certain], sigma) < heatmap + BACKGROUND_THRESHOLD
+    sigma = float(np.clip(PEAK_SIGMA * crop.dot_pitch / OUTPUT_STRIDE, *PEAK_SIGMA_LIMITS))
+    recto_peaks = draw_peaks(map_points[is_certain & (crop.sides > 0)], sigma)
+    verso_peaks = draw_peaks(map_points[is_certain & (crop.sides < 0)], sigma)
+    peaks = recto_peaks + verso_peaks
+    is_labelled = draw_peaks(map_points[~is_certain], sigma) < peaks + BACKGROUND_THRESHOLD
     columns, rows = np.rint(map_points[is_inside]).astype(np.int32).T
     return Targets(
-        heatmaps=heatmap[None],
-        heatmap_weights=is_labelled[None].astype(np.float32),
-        background_masks=(is_labelled & (heatmap < BACKGROUND_THRESHOLD))[None].astype(np.float32),
+        # The difference leaves a valley between a recto and a verso dot that nearly coincide.
+        heatmaps=abs(recto_peaks - verso_peaks)[None],
+        heatmap_weights=(is_labelled * (1 + OVERLAP_WEIGHT * np.minimum(recto_peaks, verso_peaks)))[
+            None
+        ],
+        background_masks=(is_labelled & (peaks < BACKGROUND_THRESHOLD))[None].astype(np.float32),
         dot_indices=np.stack([np.full_like(rows, crop_index), rows, columns], axis=1),
         certainties=is_certain[is_inside].astype(np.float32),
         sides=crop.sides[is_inside].astype(np.float32),

@@ -18,6 +18,7 @@ export function createDots(brailleUnicode: string): Dot[] {
       shadingX: 0,
       shadingY: -1,
       convexity: 4,
+      contrast: 0.2,
     })),
   );
 }

@@ -7,46 +7,55 @@ import { estimateDotLattice } from "./dotLattice";
 import { NOMINAL_DOT_PITCH_PX } from "./modelFormat";
 import { getCoveredLength } from "./tiles";
 
-/** At this size a whole page of standard Braille has about the nominal dot pitch. */
+/** Fitted into this size, a whole page of standard Braille has about the nominal dot pitch. */
 const PAGE_LONG_SIDE_PX = getCoveredLength(4);
-const CLOSE_UP_LONG_SIDES_PX = [getCoveredLength(2), getCoveredLength(1), 150];
-const MAX_LONG_SIDE_PX = getCoveredLength(7);
+const PAGE_SHORT_SIDE_PX = getCoveredLength(3);
+/** Relative to the scale for a whole page. Each needs one model run. */
+const CLOSE_UP_SCALE_RATIOS = [0.268, 0.1];
+const MAX_SCALE_RATIO = 1.7;
 
 /** With less lattice support than this, the image may be a close-up whose dots are too large. */
 const CONCLUSIVE_SUPPORT = 60;
 /** Detection is repeated if the dot pitch differs from the nominal one by more than this factor. */
-const MAX_PITCH_RATIO = 1.25;
+const MAX_PITCH_RATIO = 1.32;
+/** A page of only "a" suggests too large a pitch, and most of its dots vanish at that scale. */
+const MIN_RETAINED_SUPPORT = 0.8;
 
 interface Detection {
   dots: Dot[];
-  longSidePx: number;
-  /** The long side at which the dot pitch would be the nominal one. */
-  idealLongSidePx: number;
+  scale: number;
+  /** The scale at which the dot pitch would be the nominal one. */
+  idealScale: number;
   support: number;
+}
+
+function getPageScale(image: SkImage): number {
+  const longSidePx = Math.max(image.width(), image.height());
+  const shortSidePx = Math.min(image.width(), image.height());
+  return Math.min(PAGE_LONG_SIDE_PX / longSidePx, PAGE_SHORT_SIDE_PX / shortSidePx);
 }
 
 /** Creates a detector that finds the scale at which the model reads an image best. */
 export function createDotDetector(skia: SkiaApi, runModel: RunModel): DotDetector {
-  async function detectAtSize(image: SkImage, longSidePx: number): Promise<Detection> {
-    const imageLongSidePx = Math.max(image.width(), image.height());
-    const dots = await detectAtScale(skia, runModel, image, longSidePx / imageLongSidePx);
+  async function tryScale(image: SkImage, scale: number): Promise<Detection> {
+    const dots = await detectAtScale(skia, runModel, image, scale);
     const lattice = estimateDotLattice(dots);
-    const idealLongSidePx = lattice
-      ? Math.min((imageLongSidePx * NOMINAL_DOT_PITCH_PX) / lattice.dotPitch, MAX_LONG_SIDE_PX)
-      : longSidePx;
-    return { dots, longSidePx, idealLongSidePx, support: lattice?.support ?? 0 };
+    const idealScale = lattice ? NOMINAL_DOT_PITCH_PX / lattice.dotPitch : scale;
+    return { dots, scale, idealScale, support: lattice?.support ?? 0 };
   }
 
   async function detect(image: SkImage): Promise<Dot[]> {
-    let best = await detectAtSize(image, PAGE_LONG_SIDE_PX);
-    for (const longSidePx of CLOSE_UP_LONG_SIDES_PX) {
+    const pageScale = getPageScale(image);
+    let best = await tryScale(image, pageScale);
+    for (const scaleRatio of CLOSE_UP_SCALE_RATIOS) {
       if (best.support >= CONCLUSIVE_SUPPORT) break;
-      const detection = await detectAtSize(image, longSidePx);
+      const detection = await tryScale(image, scaleRatio * pageScale);
       if (detection.support > best.support) best = detection;
     }
-    const ratio = best.idealLongSidePx / best.longSidePx;
-    const isNearNominal = Math.max(ratio, 1 / ratio) <= MAX_PITCH_RATIO;
-    return isNearNominal ? best.dots : (await detectAtSize(image, best.idealLongSidePx)).dots;
+    const scale = Math.min(best.idealScale, MAX_SCALE_RATIO * pageScale);
+    if (Math.max(scale / best.scale, best.scale / scale) <= MAX_PITCH_RATIO) return best.dots;
+    const rescaled = await tryScale(image, scale);
+    return rescaled.support >= MIN_RETAINED_SUPPORT * best.support ? rescaled.dots : best.dots;
   }
 
   return { detect };

@@ -3,10 +3,11 @@ import { median, sum } from "d3-array";
 import { sampleIndices } from "@/recognition/math";
 import type { Dot, Point } from "@/recognition/types";
 
-export const MIN_ACCEPTED_CONFIDENCE = 0.5;
+/** Noise seldom reaches this confidence. */
+const MIN_CONFIDENCE = 0.75;
 const MAX_SAMPLE_COUNT = 200;
-/** Closer detections are one dot that two tiles reported. */
-const MIN_DOT_DISTANCE_PX = 3;
+/** Closer detections are one dot that was reported twice. */
+const MIN_DOT_DISTANCE_PX = 5.5;
 const PITCH_TOLERANCE = 0.2;
 
 export interface DotLattice {
@@ -42,11 +43,11 @@ function findNeighbourOffset(dots: readonly Dot[], dotIndex: number): Point | nu
 
 /** Measures the median dot spacing and its direction. Returns null for fewer than two dots. */
 export function estimateDotLattice(dots: readonly Dot[]): DotLattice | null {
-  const acceptedDots = dots
-    .filter((dot) => dot.confidence >= MIN_ACCEPTED_CONFIDENCE)
+  const confidentDots = dots
+    .filter((dot) => dot.confidence >= MIN_CONFIDENCE)
     .sort((a, b) => a.x - b.x);
-  const offsets = sampleIndices(acceptedDots.length, MAX_SAMPLE_COUNT)
-    .flatMap((index) => findNeighbourOffset(acceptedDots, index) ?? [])
+  const offsets = sampleIndices(confidentDots.length, MAX_SAMPLE_COUNT)
+    .flatMap((index) => findNeighbourOffset(confidentDots, index) ?? [])
     .map(({ x, y }) => ({ length: Math.hypot(x, y), angle: Math.atan2(y, x) }))
     .sort((a, b) => a.length - b.length);
   if (offsets.length === 0) return null;
@@ -62,6 +63,6 @@ export function estimateDotLattice(dots: readonly Dot[]): DotLattice | null {
   return {
     dotPitch: median(adjacentOffsets, ({ length }) => length) ?? quartileLength,
     skewRadians: Math.atan2(sine, cosine) / 4,
-    support: (Math.hypot(cosine, sine) * acceptedDots.length) / offsets.length,
+    support: (Math.hypot(cosine, sine) * confidentDots.length) / offsets.length,
   };
 }

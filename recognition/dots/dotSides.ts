@@ -1,6 +1,10 @@
-import { convertToProbability, sampleIndices } from "@/recognition/math";
-import type { Dot, Point } from "@/recognition/types";
+import { mean } from "d3-array";
 
+import { convertToProbability, sampleIndices } from "@/recognition/math";
+import type { Dot } from "@/recognition/types";
+
+import { selectAcceptedDots } from "./acceptedDots";
+import type { DotRegion } from "./dotRegions";
 import { estimateLightField } from "./lightField";
 
 const MIN_SIDE_CONFIDENCE = 0.02;
@@ -12,27 +16,15 @@ const PSEUDOCOUNT = 0.2;
 export interface DotSide {
   /** Each confidence is the probability that the dot exists and belongs to this side. */
   dots: Dot[];
-  /** The sum of the confidences. */
+  /** The number of accepted dots. */
   dotCount: number;
   meanConvexity: number;
-  /** The mean direction toward the bright side of the dots. */
-  lightDirection: Point;
 }
 
 function createSide(dots: Dot[]): DotSide {
-  let dotCount = 1e-9;
-  let convexity = 0;
-  let x = 0;
-  let y = 0;
-  for (const dot of dots) {
-    dotCount += dot.confidence;
-    convexity += dot.confidence * dot.convexity;
-    x += dot.confidence * dot.shadingX;
-    y += dot.confidence * dot.shadingY;
-  }
-  const length = Math.hypot(x, y) + 1e-9;
-  const lightDirection = { x: x / length, y: y / length };
-  return { dots, dotCount, meanConvexity: convexity / dotCount, lightDirection };
+  const acceptedDots = selectAcceptedDots(dots);
+  const meanConvexity = mean(acceptedDots, (dot) => dot.convexity) ?? 0;
+  return { dots, dotCount: acceptedDots.length, meanConvexity };
 }
 
 interface AlignedDot {
@@ -61,9 +53,9 @@ function estimateAlignedPrior(alignedDots: readonly AlignedDot[]): number {
   return prior;
 }
 
-/** Splits `dots` by their shading. The side with more dots comes first. */
-export function splitDotSides(dots: readonly Dot[], dotPitch: number): [DotSide, DotSide] {
-  const alignments = estimateLightField(dots, dotPitch).flatMap(({ axis, dots: regionDots }) =>
+/** Splits the dots by their shading. The side with more dots comes first. */
+export function splitDotSides(regions: readonly DotRegion[]): [DotSide, DotSide] {
+  const alignments = estimateLightField(regions).flatMap(({ axis, dots: regionDots }) =>
     regionDots.map((dot) => ({ dot, alignment: dot.shadingX * axis.x + dot.shadingY * axis.y })),
   );
   const prior = estimateAlignedPrior(alignments);

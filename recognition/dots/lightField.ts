@@ -1,16 +1,12 @@
-import { greatest, mean } from "d3-array";
+import { greatest, sum } from "d3-array";
 
 import type { Dot, Point } from "@/recognition/types";
 
-/** The light direction is taken as constant within a square of this many dot pitches. */
-const REGION_SIZE = 18;
+import { getRegionProximity, type DotRegion } from "./dotRegions";
 
-/** A part of the page with one light direction. */
-export interface LightRegion {
-  dots: Dot[];
+export interface LightRegion extends DotRegion {
   /** Toward the light or away from it. Its length falls from 1 to 0 as the light gets flatter. */
   axis: Point;
-  center: Point;
 }
 
 /** Doubling the angles makes recto and verso dots, which are shaded oppositely, agree. */
@@ -28,47 +24,26 @@ function estimateLightAxis(dots: readonly Dot[]): Point {
   return { x: coherence * Math.cos(angle), y: coherence * Math.sin(angle) };
 }
 
-function createRegions(dots: readonly Dot[], regionSizePx: number): LightRegion[] {
-  const dotsByRegion = new Map<number, Dot[]>();
-  for (const dot of dots) {
-    const key = Math.floor(dot.y / regionSizePx) * 1000 + Math.floor(dot.x / regionSizePx);
-    const regionDots = dotsByRegion.get(key);
-    if (regionDots) regionDots.push(dot);
-    else dotsByRegion.set(key, [dot]);
-  }
-  return [...dotsByRegion.values()].map((regionDots) => ({
-    dots: regionDots,
-    axis: estimateLightAxis(regionDots),
-    center: {
-      x: (mean(regionDots, (dot) => dot.x) ?? 0) / regionSizePx,
-      y: (mean(regionDots, (dot) => dot.y) ?? 0) / regionSizePx,
-    },
-  }));
-}
-
 /**
- * Divides `dots` into regions whose axes all point toward the light, or all away from it.
+ * Gives each region its light axis, so that all point toward the light or all away from it.
  *
  * The light of a near lamp or a flash changes direction across the page. So the regions are
  * oriented one at a time, each by the vote of the regions already oriented, most certain first.
  */
-export function estimateLightField(dots: readonly Dot[], dotPitch: number): LightRegion[] {
-  const regions = createRegions(dots, REGION_SIZE * dotPitch);
-  const pending = new Set(regions.map((region) => ({ region, vote: 1e-9 * region.dots.length })));
-  for (let next; (next = greatest(pending, ({ vote }) => Math.abs(vote)));) {
+export function estimateLightField(dotRegions: readonly DotRegion[]): LightRegion[] {
+  const regions = dotRegions.map((region) => ({ ...region, axis: estimateLightAxis(region.dots) }));
+  const pending = new Set(regions.map((region) => ({ region, vote: 0 })));
+  let next = greatest(pending, ({ region }) => region.dots.length);
+  while (next) {
     pending.delete(next);
-    const { axis, center, dots: regionDots } = next.region;
-    if (next.vote < 0) {
-      axis.x = -axis.x;
-      axis.y = -axis.y;
-    }
-    const weight = regionDots.reduce((total, dot) => total + dot.confidence, 0);
+    const { region, vote } = next;
+    if (vote < 0) region.axis = { x: -region.axis.x, y: -region.axis.y };
+    const weight = sum(region.dots, (dot) => dot.confidence);
     for (const other of pending) {
-      const { axis: otherAxis, center: otherCenter } = other.region;
-      const squaredDistance = (otherCenter.x - center.x) ** 2 + (otherCenter.y - center.y) ** 2;
-      const agreement = axis.x * otherAxis.x + axis.y * otherAxis.y;
-      other.vote += (weight * agreement) / (1 + squaredDistance) ** 2;
+      const agreement = region.axis.x * other.region.axis.x + region.axis.y * other.region.axis.y;
+      other.vote += weight * agreement * getRegionProximity(region, other.region);
     }
+    next = greatest(pending, (candidate) => Math.abs(candidate.vote));
   }
   return regions;
 }

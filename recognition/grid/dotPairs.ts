@@ -1,8 +1,6 @@
 import { sampleIndices } from "@/recognition/math";
 import type { Point } from "@/recognition/types";
 
-const MAX_SAMPLE_COUNT = 300;
-const ALIGNMENT_TOLERANCE = 0.4;
 const MIN_PAIR_DISTANCE = 0.55;
 
 export type Axis = "x" | "y";
@@ -14,29 +12,41 @@ export interface DotPair<T extends Point> {
   distance: number;
 }
 
-/**
- * For a sample of `dots`, finds the dots that follow each one along `axis`, in the same row or
- * column and within `maxDistance`. Returns one list of pairs for each sampled dot.
- */
-export function findAlignedPairs<T extends Point>(
+export interface PairSearch {
+  axis: Axis;
+  maxDistance: number;
+  /** The greatest offset across `axis`. */
+  tolerance: number;
+  sampleCount: number;
+}
+
+/** For each dot of a sample, returns its pairs with the dots that follow it along the axis. */
+export function findDotPairs<T extends Point>(
   dots: readonly T[],
-  axis: Axis,
-  maxDistance: number,
+  { axis, maxDistance, tolerance, sampleCount }: PairSearch,
 ): DotPair<T>[][] {
   const crossAxis = axis === "x" ? "y" : "x";
-  const sortedDots = [...dots].sort((a, b) => a[crossAxis] - b[crossAxis]);
-  return sampleIndices(dots.length, MAX_SAMPLE_COUNT).map((fromIndex) => {
-    const from = sortedDots[fromIndex];
+  const bandWidth = 2 * tolerance;
+  const dotsByBand = new Map<number, T[]>();
+  dots.forEach((dot) => {
+    const band = Math.floor(dot[crossAxis] / bandWidth);
+    const bandDots = dotsByBand.get(band);
+    if (bandDots) bandDots.push(dot);
+    else dotsByBand.set(band, [dot]);
+  });
+
+  return sampleIndices(dots.length, sampleCount).map((index) => {
+    const from = dots[index];
+    const start = from[axis];
+    const firstBand = Math.floor((from[crossAxis] - tolerance) / bandWidth);
     const pairs: DotPair<T>[] = [];
-    for (const step of [-1, 1]) {
-      for (let index = fromIndex + step; index >= 0 && index < dots.length; index += step) {
-        const to = sortedDots[index];
-        if ((to[crossAxis] - from[crossAxis]) * step > ALIGNMENT_TOLERANCE) break;
-        const distance = to[axis] - from[axis];
-        if (distance > MIN_PAIR_DISTANCE && distance < maxDistance) {
+    for (let band = firstBand; band <= firstBand + 1; band++) {
+      dotsByBand.get(band)?.forEach((to) => {
+        const distance = to[axis] - start;
+        if (distance <= MIN_PAIR_DISTANCE || distance >= maxDistance) return;
+        if (Math.abs(to[crossAxis] - from[crossAxis]) < tolerance)
           pairs.push({ from, to, distance });
-        }
-      }
+      });
     }
     return pairs;
   });

@@ -1,4 +1,4 @@
-import { max, maxIndex, range } from "d3-array";
+import { maxIndex, range } from "d3-array";
 
 import { getPhaseOffset } from "@/recognition/math";
 
@@ -9,8 +9,10 @@ const PHASE_COUNT = 24;
 const COLUMN_RADIUS = 0.4;
 /** A line that uses only one column of its cells, such as "a b", is taken to use the left one. */
 const RIGHT_COLUMN_WEIGHT = 0.98;
-/** The weight, in dots, of agreeing with the columns of the nearby lines. */
-const NEIGHBOUR_WEIGHT = 3;
+// The cost of lying half a cell away from the nearby lines: in dots, and as a share of the dots.
+const SHIFT_COST = 0.5;
+const SHIFT_COST_RATIO = 0.1;
+const NEARBY_LINE_COUNT = 2;
 
 /** Returns the weight of a dot at each phase after the left column of a cell. */
 function createCellTemplate({ cellPitch, columnPitch }: CellSpacing): number[] {
@@ -55,9 +57,13 @@ export function findLineOrigins(lineDots: readonly GridDot[][], spacing: CellSpa
   const lineScores = lineDots.map((dots) => scorePhases(dots, spacing.cellPitch, template));
   const pagePhase = maxIndex(sumScores(lineScores, () => 1));
   return lineScores.map((scores, lineIndex) => {
-    const nearbyScores = sumScores(lineScores, (index) => 1 / (1 + (index - lineIndex) ** 2));
-    const weight = NEIGHBOUR_WEIGHT / (NEIGHBOUR_WEIGHT + (max(nearbyScores) ?? 0));
-    const linePhase = maxIndex(scores, (score, phase) => score + weight * nearbyScores[phase]);
+    const nearbyPhase = maxIndex(
+      sumScores(lineScores, (index) => 1 / (NEARBY_LINE_COUNT ** 2 + (index - lineIndex) ** 2)),
+    );
+    const linePhase = maxIndex(scores, (score, phase) => {
+      const shift = Math.abs(getPhaseOffset(phase - nearbyPhase, PHASE_COUNT)) / (PHASE_COUNT / 2);
+      return score - shift * (SHIFT_COST + SHIFT_COST_RATIO * score);
+    });
     const unwrappedPhase = pagePhase + getPhaseOffset(linePhase - pagePhase, PHASE_COUNT);
     return (unwrappedPhase * spacing.cellPitch) / PHASE_COUNT;
   });

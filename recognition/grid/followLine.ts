@@ -1,42 +1,19 @@
-import { extent, maxIndex, range, sum } from "d3-array";
+import { cross, least, maxIndex, range, sum } from "d3-array";
 
-import { clampValue } from "@/recognition/math";
 import type { Point } from "@/recognition/types";
 
+import { findDotSlot } from "./dotSlot";
 import type { CellSpacing, GridDot } from "./types";
 
-/** The grid of a line is shifted separately for each segment of this length. */
-const SEGMENT_LENGTH = 6;
+/** The grid of a line is shifted separately for each segment. */
+const MAX_SEGMENT_LENGTH = 4.4;
+/** In cell pitches. */
+const MIN_WORD_GAP = 1.5;
 /** The weight, in dots, of keeping the shift of the previous segment. */
-const SHIFT_INERTIA = 2;
-/** A dot farther than this from its position does not fit the grid. */
-const MAX_FIT_DISTANCE = 0.55;
-
-/** The dot position that is nearest to a dot. */
-export interface DotSlot {
-  col: number;
-  /** 0 for dot 1, up to 5 for dot 6. */
-  bit: number;
-  /** The vector from the position to the dot. */
-  errorX: number;
-  errorY: number;
-  /** 1 on the position, falling to 0 at MAX_FIT_DISTANCE. */
-  fit: number;
-}
-
-/** `origin` is the position of dot 1 in column 0. */
-export function findDotSlot(dot: Point, origin: Point, spacing: CellSpacing): DotSlot {
-  const { cellPitch, columnPitch } = spacing;
-  const col = Math.round((dot.x - origin.x - columnPitch / 2) / cellPitch);
-  const x = dot.x - origin.x - col * cellPitch;
-  const y = dot.y - origin.y;
-  const dotColumn = x > columnPitch / 2 ? 1 : 0;
-  const dotRow = y < 0.5 ? 0 : y < 1.5 ? 1 : 2;
-  const errorX = x - dotColumn * columnPitch;
-  const errorY = y - dotRow;
-  const fit = Math.max(0, 1 - (errorX * errorX + errorY * errorY) / MAX_FIT_DISTANCE ** 2);
-  return { col, bit: 3 * dotColumn + dotRow, errorX, errorY, fit };
-}
+const SHIFT_INERTIA = 1;
+/** A sudden shift must bring this many more dots onto the grid. */
+const SLIP_COST = 2.2;
+const SLIP_SHIFTS = cross(range(-1.2, 1.3, 0.2), [0, -0.4, 0.4]);
 
 function refineOrigin(dots: readonly GridDot[], origin: Point, spacing: CellSpacing): Point {
   let totalWeight = SHIFT_INERTIA;
@@ -52,30 +29,64 @@ function refineOrigin(dots: readonly GridDot[], origin: Point, spacing: CellSpac
   return { x: origin.x + x / totalWeight, y: origin.y + y / totalWeight };
 }
 
-/**
- * Follows a line across creases and slate skew, outward from the segment that fits `origin` best.
- * Returns a function that gives the local origin at an x. `dots` must not be empty.
- */
+function getMisfit(dots: readonly GridDot[], origin: Point, spacing: CellSpacing): number {
+  let misfit = 0;
+  for (const dot of dots) misfit += dot.confidence * (1 - findDotSlot(dot, origin, spacing).fit);
+  return misfit;
+}
+
+/** Shifts `origin` if the paper slipped in the slate or the brailler, or has a fold, before `dots`. */
+function compensateSlip(dots: readonly GridDot[], origin: Point, spacing: CellSpacing): Point {
+  const maxMisfit = getMisfit(dots, origin, spacing) - SLIP_COST;
+  if (maxMisfit <= 0) return origin;
+  const candidates = SLIP_SHIFTS.map(([x, y]) => ({ x: origin.x + x, y: origin.y + y }));
+  const best = least(candidates, (candidate) => getMisfit(dots, candidate, spacing)) ?? origin;
+  return getMisfit(dots, best, spacing) < maxMisfit ? best : origin;
+}
+
+/** Splits a line between its words, and within words that are longer than MAX_SEGMENT_LENGTH. */
+function splitIntoSegments(dots: readonly GridDot[], cellPitch: number): GridDot[][] {
+  const segments: GridDot[][] = [];
+  let startX = -Infinity;
+  let previousX = -Infinity;
+  for (const dot of [...dots].sort((a, b) => a.x - b.x)) {
+    if (dot.x - startX > MAX_SEGMENT_LENGTH || dot.x - previousX > MIN_WORD_GAP * cellPitch) {
+      segments.push([]);
+      startX = dot.x;
+    }
+    segments[segments.length - 1].push(dot);
+    previousX = dot.x;
+  }
+  return segments;
+}
+
+export interface LineSegment {
+  /** Sorted by x, and never empty. */
+  dots: GridDot[];
+  origin: Point;
+}
+
+/** Follows a line across creases and slate skew, outward from the segment that fits `origin` best. */
 export function followLine(
   dots: readonly GridDot[],
   origin: Point,
   spacing: CellSpacing,
-): (x: number) => Point {
-  const [minX = 0, maxX = 0] = extent(dots, (dot) => dot.x);
-  const getSegmentIndex = (x: number): number => Math.floor((x - minX) / SEGMENT_LENGTH);
-  const segments = range(getSegmentIndex(maxX) + 1).map((): GridDot[] => []);
-  for (const dot of dots) segments[getSegmentIndex(dot.x)].push(dot);
-
+): LineSegment[] {
+  const segments = splitIntoSegments(dots, spacing.cellPitch).map((segmentDots) => ({
+    dots: segmentDots,
+    origin,
+  }));
   const startIndex = maxIndex(segments, (segment) =>
-    sum(segment, (dot) => dot.confidence * findDotSlot(dot, origin, spacing).fit ** 4),
+    sum(segment.dots, (dot) => dot.confidence * findDotSlot(dot, origin, spacing).fit ** 4),
   );
-  const origins = segments.map(() => origin);
   for (const step of [-1, 1]) {
     let localOrigin = origin;
     for (let index = startIndex; index >= 0 && index < segments.length; index += step) {
-      localOrigin = refineOrigin(segments[index], localOrigin, spacing);
-      origins[index] = localOrigin;
+      const segment = segments[index];
+      localOrigin = compensateSlip(segment.dots, localOrigin, spacing);
+      localOrigin = refineOrigin(segment.dots, localOrigin, spacing);
+      segment.origin = localOrigin;
     }
   }
-  return (x) => origins[getSegmentIndex(clampValue(x, minX, maxX))];
+  return segments;
 }

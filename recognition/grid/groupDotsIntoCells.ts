@@ -1,15 +1,15 @@
 import { bisect, max, min, pairs, range, rollup, sum } from "d3-array";
 
 import { BLANK_CELL } from "@/braille/dots";
+import { selectAcceptedDots } from "@/recognition/dots/acceptedDots";
 
 import { findLineOrigins } from "./findLineOrigins";
 import { findLines, type Line } from "./findLines";
 import { readLine, type CellReading } from "./readLine";
-import { straightenDots } from "./straightenDots";
 import { removeStrayCells } from "./strayCells";
-import type { Grid, GridCell, GridDot } from "./types";
+import type { CellSpacing, Grid, GridCell, GridDot } from "./types";
 
-const BLANK_READING: CellReading = { dots: BLANK_CELL, confidence: 1 };
+const BLANK_READING: CellReading = { dots: BLANK_CELL, confidence: 1, evidence: 0 };
 
 /** Assigns each dot to the line whose middle row is nearest. */
 function groupDotsByLine(dots: readonly GridDot[], lines: readonly Line[]): GridDot[][] {
@@ -19,10 +19,9 @@ function groupDotsByLine(dots: readonly GridDot[], lines: readonly Line[]): Grid
   return lineDots;
 }
 
-/** Fits a grid to the dots of an upright page, which must be centred on the origin. */
-export function groupDotsIntoCells(uprightDots: readonly GridDot[]): Grid {
-  const { dots, spacing, restorePoint } = straightenDots(uprightDots);
-  const lines = findLines(dots);
+/** Fits a grid to the straightened dots of an upright page. */
+export function groupDotsIntoCells(dots: readonly GridDot[], spacing: CellSpacing): Grid {
+  const lines = findLines(selectAcceptedDots(dots));
   if (lines.length === 0) return { cells: [], misfit: 0 };
 
   const lineDots = groupDotsByLine(dots, lines);
@@ -31,13 +30,16 @@ export function groupDotsIntoCells(uprightDots: readonly GridDot[]): Grid {
     row,
     ...readLine(lineDots[index], { x: originXs[index], y: top }, spacing),
   }));
-  const embossedCells = removeStrayCells(
-    readings
-      .flatMap(({ row, cellsByColumn }) =>
-        Array.from(cellsByColumn, ([col, reading]) => ({ row, col, ...reading })),
-      )
-      .filter((cell) => cell.dots !== BLANK_CELL),
+  const markedCells = readings.flatMap(({ row, cellsByColumn }) =>
+    Array.from(cellsByColumn, ([col, { dots, evidence }]) => ({ row, col, dots, evidence }))
+      .filter((cell) => cell.dots !== BLANK_CELL)
+      .sort((a, b) => a.col - b.col),
   );
+  const embossedCells = removeStrayCells(markedCells);
+  const strayCellCount = markedCells.length - embossedCells.length;
+  const misfit = strayCellCount + sum(readings, (reading) => reading.misfit);
+  // Among the many false dots of a texture or of small print, a few form cells by chance.
+  if (sum(embossedCells, (cell) => cell.evidence) < misfit) return { cells: [], misfit };
 
   const firstRow = min(embossedCells, (cell) => cell.row) ?? 0;
   const firstColumn = min(embossedCells, (cell) => cell.col) ?? 0;
@@ -50,9 +52,9 @@ export function groupDotsIntoCells(uprightDots: readonly GridDot[]): Grid {
     range(firstColumn, (lastColumnByRow.get(row) ?? -Infinity) + 1).map((col): GridCell => ({
       row: row - firstRow,
       col: col - firstColumn,
-      center: restorePoint(getCellCenter(col)),
+      center: getCellCenter(col),
       ...(cellsByColumn.get(col) ?? BLANK_READING),
     })),
   );
-  return { cells, misfit: sum(readings, (reading) => reading.misfit) };
+  return { cells, misfit };
 }

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { CholeskyDecomposition, Matrix } from "ml-matrix";
 
 import type { Point } from "@/recognition/types";
@@ -5,7 +6,11 @@ import type { Point } from "@/recognition/types";
 /** About half a page. Terms stay near or below 1, and are negligible on a short text. */
 const COORDINATE_SCALE = 50;
 const TERM_COUNT = 14;
-const RIDGE_PENALTY = 0.003;
+const QUADRATIC_TERM_COUNT = 5;
+/** Cubic and quartic terms need more evidence, because noise in them grows fast toward the edges. */
+const RIDGE_PENALTIES = range(TERM_COUNT).map((index) =>
+  index < QUADRATIC_TERM_COUNT ? 0.001 : 0.003,
+);
 
 /** The coefficients of a quartic in x and y with no constant term. */
 export type Polynomial = readonly number[];
@@ -34,16 +39,20 @@ function getTerms(point: Point): number[] {
   ];
 }
 
-export function evaluatePolynomial(polynomial: Polynomial, point: Point): number {
-  const terms = getTerms(point);
-  let value = 0;
-  for (let index = 0; index < TERM_COUNT; index++) value += polynomial[index] * terms[index];
-  return value;
+/** Sums the terms of `getTerms` by Horner's rule, which matters without a JIT compiler. */
+export function evaluatePolynomial(c: Polynomial, point: Point): number {
+  const x = point.x / COORDINATE_SCALE;
+  const y = point.y / COORDINATE_SCALE;
+  const y0 = x * (c[0] + x * (c[2] + x * (c[5] + x * c[9])));
+  const y1 = c[1] + x * (c[3] + x * (c[6] + x * c[10]));
+  const y2 = c[4] + x * (c[7] + x * c[11]);
+  const y3 = c[8] + x * c[12];
+  return y0 + y * (y1 + y * (y2 + y * (y3 + y * c[13])));
 }
 
 /** Returns the ridge least-squares solution of `constraints`. */
 export function fitPolynomial(constraints: readonly DifferenceConstraint[]): Polynomial {
-  const normalMatrix = Matrix.eye(TERM_COUNT, TERM_COUNT, RIDGE_PENALTY).to2DArray();
+  const normalMatrix = Matrix.diag(RIDGE_PENALTIES).to2DArray();
   const moments = [...ZERO_POLYNOMIAL];
   for (const { from, to, difference } of constraints) {
     const fromTerms = getTerms(from);

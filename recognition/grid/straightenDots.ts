@@ -1,10 +1,10 @@
 import { greatest } from "d3-array";
 
-import { MIN_ACCEPTED_CONFIDENCE } from "@/recognition/dots/dotLattice";
+import { selectAcceptedDots } from "@/recognition/dots/acceptedDots";
 import type { Point } from "@/recognition/types";
 
-import { estimateCellSpacing, MAX_CELL_PITCH } from "./cellSpacing";
-import { findAlignedPairs, type Axis, type DotPair } from "./dotPairs";
+import { estimateCellSpacing, STANDARD_SPACING } from "./cellSpacing";
+import { findDotPairs, type Axis, type DotPair } from "./dotPairs";
 import {
   evaluatePolynomial,
   fitPolynomial,
@@ -15,7 +15,10 @@ import {
 import type { CellSpacing, GridDot } from "./types";
 
 /** Each fit straightens the rows enough for the next one to pair dots that are farther apart. */
-const PAIR_DISTANCES = [MAX_CELL_PITCH, 6, 18];
+const PAGE_PAIR_DISTANCES = [2.3, 5.5, 10, 18];
+/** A fit samples this multiple of the square root of the dot count: 350 of 2,500 dots. */
+const SAMPLE_SIZE_FACTOR = 7;
+const ALIGNMENT_TOLERANCE = 0.4;
 const PERIOD_TOLERANCE = 0.35;
 const INVERSION_ITERATION_COUNT = 3;
 
@@ -63,40 +66,65 @@ function createConstraint(
   return { from, to, difference: expectedDistance - (to[axis] - from[axis]) };
 }
 
-/** Fits the displacement along `axis` that levels `crossPairs` and gives `axisPairs` `period`. */
-function fitDisplacement(
-  axis: Axis,
-  period: number,
-  axisPairs: DotPair<CorrectedDot>[][],
-  crossPairs: DotPair<CorrectedDot>[][],
-): Polynomial {
-  const levelConstraints = crossPairs
-    .flatMap((pairs) => greatest(pairs, (pair) => pair.distance) ?? [])
-    .map((pair) => createConstraint(pair, axis, 0));
-  const periodConstraints = axisPairs
-    .flat()
-    .filter((pair) => Math.abs(pair.distance - period) < PERIOD_TOLERANCE)
-    .map((pair) => createConstraint(pair, axis, period));
-  return fitPolynomial([...levelConstraints, ...periodConstraints]);
+function findFarthestPairs(
+  pairLists: DotPair<CorrectedDot>[][],
+  isEligible: (distance: number) => boolean,
+): DotPair<CorrectedDot>[] {
+  return pairLists.flatMap((pairs) => {
+    const eligiblePairs = pairs.filter((pair) => isEligible(pair.distance));
+    return greatest(eligiblePairs, (pair) => pair.distance) ?? [];
+  });
+}
+
+/** Fits the correction under which dots up to `maxDistance` apart lie on a regular grid. */
+function fitCorrection(
+  rowPairs: DotPair<CorrectedDot>[][],
+  columnPairs: DotPair<CorrectedDot>[][],
+  cellPitch: number,
+  maxDistance: number,
+): Correction {
+  const isNear = (distance: number): boolean => distance < maxDistance;
+  const isOneRow = (distance: number): boolean => Math.abs(distance - 1) < PERIOD_TOLERANCE;
+  const roundToCells = (distance: number): number => cellPitch * Math.round(distance / cellPitch);
+  const isWholeCells = (distance: number): boolean =>
+    Math.abs(distance - roundToCells(distance)) < PERIOD_TOLERANCE;
+  return {
+    x: fitPolynomial([
+      ...findFarthestPairs(columnPairs, isNear).map((pair) => createConstraint(pair, "x", 0)),
+      ...findFarthestPairs(rowPairs, isWholeCells).map((pair) =>
+        createConstraint(pair, "x", roundToCells(pair.distance)),
+      ),
+    ]),
+    y: fitPolynomial([
+      ...findFarthestPairs(rowPairs, isNear).map((pair) => createConstraint(pair, "y", 0)),
+      ...findFarthestPairs(columnPairs, isOneRow).map((pair) => createConstraint(pair, "y", 1)),
+    ]),
+  };
 }
 
 /**
  * Removes perspective and paper curl, so that rows are level, columns are vertical and the pitches
  * are uniform. `dots` must be centred on the origin.
  */
-export function straightenDots(dots: readonly GridDot[]): StraightenedDots {
-  const acceptedDots = dots.filter((dot) => dot.confidence >= MIN_ACCEPTED_CONFIDENCE);
+export function straightenDots(
+  dots: readonly GridDot[],
+  pairDistances: readonly number[] = PAGE_PAIR_DISTANCES,
+): StraightenedDots {
+  const acceptedDots = selectAcceptedDots(dots);
+  const sampleCount = Math.ceil(SAMPLE_SIZE_FACTOR * Math.sqrt(acceptedDots.length));
   let correction: Correction = { x: ZERO_POLYNOMIAL, y: ZERO_POLYNOMIAL };
-  let spacing = estimateCellSpacing([]);
-  for (const maxDistance of PAIR_DISTANCES) {
+  let spacing = STANDARD_SPACING;
+  for (const maxDistance of pairDistances) {
     const correctedDots = acceptedDots.map((dot) => correctDot(dot, correction));
-    const rowPairs = findAlignedPairs(correctedDots, "x", maxDistance);
-    const columnPairs = findAlignedPairs(correctedDots, "y", maxDistance);
-    spacing = estimateCellSpacing(rowPairs.flat().map((pair) => pair.distance));
-    correction = {
-      x: fitDisplacement("x", spacing.cellPitch, rowPairs, columnPairs),
-      y: fitDisplacement("y", 1, columnPairs, rowPairs),
-    };
+    spacing = estimateCellSpacing(correctedDots);
+    const search = { maxDistance, tolerance: ALIGNMENT_TOLERANCE, sampleCount };
+    const rowPairs = findDotPairs(correctedDots, {
+      ...search,
+      axis: "x",
+      maxDistance: Math.max(maxDistance, spacing.cellPitch + PERIOD_TOLERANCE),
+    });
+    const columnPairs = findDotPairs(correctedDots, { ...search, axis: "y" });
+    correction = fitCorrection(rowPairs, columnPairs, spacing.cellPitch, maxDistance);
   }
   return {
     dots: dots.map((dot) => correctDot(dot, correction)),

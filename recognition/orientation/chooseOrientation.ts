@@ -1,12 +1,8 @@
-import { greatest, max } from "d3-array";
+import { greatest } from "d3-array";
 
-import type { DotLattice } from "@/recognition/dots/dotLattice";
-import type { DotSide } from "@/recognition/dots/dotSides";
 import type { RotationDegrees } from "@/recognition/types";
 
-import { scoreOrientations } from "./scoreOrientations";
-
-const ROTATIONS: readonly RotationDegrees[] = [0, 90, 180, 270];
+import type { OrientationScore } from "./scoreOrientations";
 
 // Prior log-odds, so that weak evidence keeps the photo as it was taken.
 const ROTATED_PENALTY = 4;
@@ -17,22 +13,17 @@ export interface Orientation {
   isMirrored: boolean;
 }
 
-export function chooseOrientation(
-  side: DotSide,
-  lattice: DotLattice,
-  fixedRotationDegrees?: RotationDegrees,
-): Orientation {
-  const rotations = fixedRotationDegrees === undefined ? ROTATIONS : [fixedRotationDegrees];
-  const candidates = scoreOrientations(side.dots, lattice, rotations).flatMap(
-    ({ rotationDegrees, direct, mirrored }) => {
-      const prior = rotationDegrees === 0 ? 0 : -ROTATED_PENALTY;
-      return [
-        { rotationDegrees, isMirrored: false, score: prior + direct },
-        { rotationDegrees, isMirrored: true, score: prior + mirrored - MIRRORED_PENALTY },
-      ];
-    },
-  );
-  const { rotationDegrees, isMirrored } =
-    greatest(candidates, ({ score }) => score) ?? candidates[0];
-  return { rotationDegrees, isMirrored };
+export interface ScoredOrientation extends Orientation {
+  score: number;
+}
+
+export function chooseOrientation(scores: readonly OrientationScore[]): ScoredOrientation {
+  const candidates = scores.flatMap(({ rotationDegrees, direct, mirrored }) => {
+    const prior = rotationDegrees === 0 ? 0 : -ROTATED_PENALTY;
+    return [
+      { rotationDegrees, isMirrored: false, score: prior + direct },
+      { rotationDegrees, isMirrored: true, score: prior + mirrored - MIRRORED_PENALTY },
+    ];
+  });
+  return greatest(candidates, ({ score }) => score) ?? candidates[0];
 }

@@ -1,19 +1,19 @@
 import { sum } from "d3-array";
 
-import { BLANK_CELL, FULL_CELL } from "@/braille/dots";
+import { FULL_CELL } from "@/braille/dots";
 import { parseBraille } from "@/braille/parseBraille";
 import { translateCells } from "@/braille/translateCells";
 import type { BrailleCell, TranslatedCell } from "@/braille/types";
 
-/** Approximate share of each cell in Grade 1 English. */
+/** Approximate share of each cell in Grade 1 English, raised for the rare letters of practice pages. */
 const FREQUENCY_CLASSES: [cells: string, frequency: number][] = [
   ["⠑", 0.1],
   ["⠞⠁⠕⠊⠝", 0.065],
   ["⠎⠓⠗", 0.05],
   ["⠙⠇⠠", 0.035],
   ["⠉⠥⠍⠺⠋⠛⠽⠏⠃⠼", 0.02],
-  ["⠧⠅⠲⠂", 0.01],
-  ["⠚⠭⠟⠵⠄⠤", 0.004],
+  ["⠧⠅⠚⠭⠟⠵⠲⠂", 0.014],
+  ["⠄⠤", 0.006],
 ];
 const RARE_CELL_FREQUENCY = 0.0015;
 const UNIFORM_FREQUENCY = 1 / 63;
@@ -23,6 +23,10 @@ const GRADE_MODELS = [
   { unknownCellFrequency: 0.0005, priorLogit: 0 },
   { unknownCellFrequency: 0.007, priorLogit: -4 },
 ];
+
+// A lower bound on the score, so that another language or code favours no orientation.
+const OTHER_CODE_PRIOR_LOGIT = -6;
+const OTHER_CODE_CELL_LOGIT = -0.2;
 
 const FREQUENCY_BY_DOTS = new Map(
   FREQUENCY_CLASSES.flatMap(([cells, frequency]) =>
@@ -37,17 +41,17 @@ function getFrequency({ dots, role }: TranslatedCell, unknownCellFrequency: numb
 }
 
 /**
- * Returns the log-likelihood ratio of `cells` being English, in Grade 1 or contracted, against
+ * Returns the log-likelihood ratio of non-blank `cells` being English, in Grade 1 or contracted, against
  * their being random. It uses single cells only, so spelling has no effect.
  */
 export function getLanguageScore(cells: readonly BrailleCell[]): number {
-  const embossedCells = translateCells(cells.filter((cell) => cell.dots !== BLANK_CELL)).cells;
+  const translatedCells = translateCells(cells).cells;
   const scores = GRADE_MODELS.map(
     ({ unknownCellFrequency, priorLogit }) =>
       priorLogit +
-      sum(embossedCells, (cell) =>
+      sum(translatedCells, (cell) =>
         Math.log(getFrequency(cell, unknownCellFrequency) / UNIFORM_FREQUENCY),
       ),
   );
-  return Math.max(...scores);
+  return Math.max(...scores, OTHER_CODE_PRIOR_LOGIT + OTHER_CODE_CELL_LOGIT * cells.length);
 }

@@ -1,68 +1,84 @@
-import { least, max, quickselect } from "d3-array";
+import { groups, least } from "d3-array";
 
+import { BLANK_CELL } from "@/braille/dots";
 import type { BrailleCell } from "@/braille/types";
-import { MIN_ACCEPTED_CONFIDENCE, type DotLattice } from "@/recognition/dots/dotLattice";
-import { fitGrid, getCentroid } from "@/recognition/grid/fitGrid";
+import { selectAcceptedDots } from "@/recognition/dots/acceptedDots";
+import type { DotLattice } from "@/recognition/dots/dotLattice";
+import { getCentroid, normalizeDots } from "@/recognition/grid/fitGrid";
+import { groupDotsIntoCells } from "@/recognition/grid/groupDotsIntoCells";
+import { straightenDots } from "@/recognition/grid/straightenDots";
+import { convertToRadians } from "@/recognition/math";
 import type { Dot, Point, RotationDegrees } from "@/recognition/types";
 
+import { flipCellsHorizontally, flipCellsVertically } from "./flipCells";
 import { getLanguageScore } from "./languageScore";
 
-/** About 80 cells, which is ample evidence and keeps four grid fits cheap. */
+/** About 80 cells, which is ample evidence and keeps several grid fits cheap. */
 const SAMPLE_DOT_COUNT = 220;
+/** A sample is too small for paper to curl much, so two passes straighten it. */
+const SAMPLE_PAIR_DISTANCES = [3.1, 6];
 /** The log-likelihood lost for each dot that does not fit the grid. */
 const MISFIT_PENALTY = 4;
 
-/** Log-likelihoods that the dots, after this rotation, are upright Braille or its mirror image. */
 export interface OrientationScore {
   rotationDegrees: RotationDegrees;
+  /** Log-likelihood that the rotated dots are upright Braille. */
   direct: number;
+  /** Log-likelihood that they are its mirror image. */
   mirrored: number;
+  cellCount: number;
+  /** The share of the dots that do not fit the grid. */
+  misfitRatio: number;
 }
 
-/** The clockwise rotation of the image that levels its lines and applies `rotationDegrees`. */
-export function getUprightAngle(lattice: DotLattice, rotationDegrees: RotationDegrees): number {
-  return (rotationDegrees * Math.PI) / 180 - lattice.skewRadians;
-}
-
-function getSquareRadius(a: Point, b: Point): number {
+function getChebyshevDistance(a: Point, b: Point): number {
   return Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y));
 }
 
-/** Returns the accepted dots within a square in the middle of the text. */
-function sampleCentralDots(dots: readonly Dot[]): Dot[] {
-  const acceptedDots = dots.filter((dot) => dot.confidence >= MIN_ACCEPTED_CONFIDENCE);
+/** Returns the accepted `dots` within a square in the middle of `centralDots`. */
+export function sampleDots(dots: readonly Dot[], centralDots: readonly Dot[] = dots): Dot[] {
+  const acceptedDots = selectAcceptedDots(dots);
   if (acceptedDots.length <= SAMPLE_DOT_COUNT) return acceptedDots;
-  const centroid = getCentroid(acceptedDots);
-  const center = least(acceptedDots, (dot) => getSquareRadius(dot, centroid)) ?? centroid;
-  const radii = acceptedDots.map((dot) => getSquareRadius(dot, center));
-  const maxRadius = quickselect([...radii], SAMPLE_DOT_COUNT)[SAMPLE_DOT_COUNT];
-  return acceptedDots.filter((_, index) => radii[index] <= maxRadius);
+  const candidates = selectAcceptedDots(centralDots);
+  const centroid = getCentroid(candidates);
+  const center = least(candidates, (dot) => getChebyshevDistance(dot, centroid)) ?? centroid;
+  const distances = acceptedDots.map((dot) => getChebyshevDistance(dot, center));
+  const maxDistance = new Float64Array(distances).sort()[SAMPLE_DOT_COUNT];
+  return acceptedDots.filter((_, index) => distances[index] <= maxDistance);
 }
 
-function mirrorCells(cells: readonly BrailleCell[]): BrailleCell[] {
-  const lastColumn = max(cells, (cell) => cell.col) ?? 0;
-  return cells
-    .map(({ row, col, dots }) => ({
-      row,
-      col: lastColumn - col,
-      dots: (dots >> 3) | ((dots & 0b111) << 3),
-    }))
-    .sort((a, b) => a.row - b.row || a.col - b.col);
+interface SampleReading {
+  cells: BrailleCell[];
+  misfit: number;
 }
 
+function readSample(sample: readonly Dot[], lattice: DotLattice, degrees: number): SampleReading {
+  const angleRadians = convertToRadians(degrees) - lattice.skewRadians;
+  const { gridDots } = normalizeDots(sample, lattice.dotPitch, angleRadians);
+  const { dots, spacing } = straightenDots(gridDots, SAMPLE_PAIR_DISTANCES);
+  const { cells, misfit } = groupDotsIntoCells(dots, spacing);
+  return { cells: cells.filter((cell) => cell.dots !== BLANK_CELL), misfit };
+}
+
+/** Reads `sample` after each of `rotations`, and scores how much it looks like Braille. */
 export function scoreOrientations(
-  dots: readonly Dot[],
+  sample: readonly Dot[],
   lattice: DotLattice,
   rotations: readonly RotationDegrees[],
 ): OrientationScore[] {
-  const sample = sampleCentralDots(dots);
-  return rotations.map((rotationDegrees) => {
-    const grid = fitGrid(sample, lattice.dotPitch, getUprightAngle(lattice, rotationDegrees));
-    const gridScore = -MISFIT_PENALTY * grid.misfit;
-    return {
-      rotationDegrees,
-      direct: gridScore + getLanguageScore(grid.cells),
-      mirrored: gridScore + getLanguageScore(mirrorCells(grid.cells)),
-    };
+  // A page and its half turn have the same grid, so one fit serves both.
+  return groups(rotations, (degrees) => degrees % 180).flatMap(([axisDegrees, axisRotations]) => {
+    const { cells, misfit } = readSample(sample, lattice, axisDegrees);
+    return axisRotations.map((rotationDegrees) => {
+      const isHalfTurn = rotationDegrees !== axisDegrees;
+      const mirroredCells = isHalfTurn ? flipCellsVertically(cells) : flipCellsHorizontally(cells);
+      return {
+        rotationDegrees,
+        direct: getLanguageScore(flipCellsHorizontally(mirroredCells)) - MISFIT_PENALTY * misfit,
+        mirrored: getLanguageScore(mirroredCells) - MISFIT_PENALTY * misfit,
+        cellCount: cells.length,
+        misfitRatio: misfit / Math.max(sample.length, 1),
+      };
+    });
   });
 }

@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
-from training.arrays import Array, Shape, blur_image, sample_noise
+from training.arrays import Array, Shape, blur_image, sample_item, sample_noise
 from training.rendering.text import sample_sentence
 
 FONTS = (cv2.FONT_HERSHEY_SIMPLEX, cv2.FONT_HERSHEY_COMPLEX, cv2.FONT_HERSHEY_SCRIPT_SIMPLEX)
@@ -31,7 +31,7 @@ def draw_pen_strokes(rng: Generator, shape: Shape, stroke_count: int) -> Array:
 
 def draw_print(rng: Generator, shape: Shape, line_count: int) -> Array:
     coverage = np.zeros(shape, np.uint8)
-    font, scale = FONTS[rng.integers(len(FONTS))], rng.uniform(0.45, 1.2)
+    font, scale = sample_item(rng, FONTS), rng.uniform(0.3, 1.2)
     for _ in range(line_count):
         separator = str(rng.choice([" ", " ", " ", " . . . . ", ": "]))
         x, y = sample_pixel(rng, shape)

@@ -20,7 +20,7 @@ from training.rendering.sheet import Sheet
 from training.rendering.text import encode_text
 
 A4_SHEET = Sheet(width=210, height=297)
-JPEG_QUALITY = 75
+JPEG_QUALITY = 88
 PIN_MARGIN_MM = 7
 
 

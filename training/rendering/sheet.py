@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 import numpy as np
 from numpy.random import Generator
 
-from training.arrays import Array, sample_noise
+from training.arrays import Array, create_empty_points, sample_noise
 from training.rendering.lighting import Light, shade_relief
 from training.rendering.markings import draw_pen_strokes, draw_print, draw_stains
 from training.rendering.relief import (
@@ -23,20 +23,16 @@ PIN_HOLE_PROFILE = DotProfile(radius=0.55, height=0.75, flatness=4, variation=0.
 PIN_RIM_PROFILE = DotProfile(radius=1.2, height=0.3, flatness=1.5, taper=1.5, variation=0.3)
 
 
-def create_empty_positions() -> Array:
-    return np.zeros((0, 2))
-
-
 @dataclass(frozen=True)
 class Sheet:
     """Lengths and (x, y) positions are in millimetres."""
 
     width: float
     height: float
-    recto_dots: Array = field(default_factory=create_empty_positions)
-    verso_dots: Array = field(default_factory=create_empty_positions)
-    erased_dots: Array = field(default_factory=create_empty_positions)
-    pin_holes: Array = field(default_factory=create_empty_positions)
+    recto_dots: Array = field(default_factory=create_empty_points)
+    verso_dots: Array = field(default_factory=create_empty_points)
+    erased_dots: Array = field(default_factory=create_empty_points)
+    pin_holes: Array = field(default_factory=create_empty_points)
     dot_profile: DotProfile = field(default_factory=DotProfile)
     lights: tuple[Light, ...] = (Light(),)
     grain: float = 0.003

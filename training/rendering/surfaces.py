@@ -2,10 +2,18 @@
 
 from collections.abc import Callable
 
+import cv2
 import numpy as np
 from numpy.random import Generator
 
-from training.arrays import Array, Shape, sample_line_distance, sample_log_uniform, sample_noise
+from training.arrays import (
+    Array,
+    Shape,
+    sample_item,
+    sample_line_distance,
+    sample_log_uniform,
+    sample_noise,
+)
 
 
 def render_wood(rng: Generator, shape: Shape) -> Array:
@@ -31,9 +39,23 @@ def render_laminate(rng: Generator, shape: Shape) -> Array:
     return 1 + 0.04 * sample_noise(rng, shape, 200)
 
 
+def render_clutter(rng: Generator, shape: Shape) -> Array:
+    """Overlap ellipses and bars of all sizes, which gives the corners and glints of a room."""
+    levels = np.full(shape, 128, np.uint8)
+    for _ in range(rng.integers(30, 400)):
+        centre = (rng.uniform(0, shape[1]), rng.uniform(0, shape[0]))
+        size = (sample_log_uniform(rng, 3, 80), sample_log_uniform(rng, 8, 200))
+        box, level = (centre, size, rng.uniform(0, 180)), (int(rng.integers(20, 230)),)
+        if rng.random() < 0.5:
+            cv2.ellipse(levels, box, level, -1, cv2.LINE_AA)
+        else:
+            cv2.fillConvexPoly(levels, cv2.boxPoints(box).astype(np.int32), level, cv2.LINE_AA)
+    return levels.astype(np.float32) / 128 * (1 + 0.1 * sample_noise(rng, shape, 25))
+
+
 SurfaceRenderer = Callable[[Generator, Shape], Array]
 SURFACE_RENDERERS = (render_wood, render_cloth, render_stone, render_laminate)
 
 
 def sample_surface_renderer(rng: Generator) -> SurfaceRenderer:
-    return SURFACE_RENDERERS[rng.integers(len(SURFACE_RENDERERS))]
+    return sample_item(rng, SURFACE_RENDERERS)

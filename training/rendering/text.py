@@ -4,6 +4,8 @@ import re
 
 from numpy.random import Generator
 
+from training.arrays import sample_item
+
 BLANK_CELL = "\u2800"
 CELL_BY_CHARACTER = dict(
     zip(
@@ -27,12 +29,12 @@ def encode_text(text: str) -> str:
     """Encode letters, single capitals, whole numbers and basic punctuation as Unicode Braille."""
     text = re.sub(r"\d+", lambda match: "#" + match[0], text)
     text = re.sub(r"[A-Z]", lambda match: "^" + match[0].lower(), text)
-    return text.translate(str.maketrans(CELL_BY_CHARACTER))
+    return "".join(CELL_BY_CHARACTER.get(character, character) for character in text)
 
 
 def sample_sentence(rng: Generator) -> list[str]:
     words = [
-        str(rng.integers(1, 2000)) if rng.random() < 0.05 else WORDS[rng.integers(len(WORDS))]
+        str(rng.integers(1, 2000)) if rng.random() < 0.05 else sample_item(rng, WORDS)
         for _ in range(rng.integers(3, 12))
     ]
     words[0] = words[0].capitalize()

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from numpy.random import Generator
 
-from training.arrays import sample_log_uniform
+from training.arrays import sample_item, sample_log_uniform
 from training.rendered_samples import sample_count
 from training.rendering.layout import sample_spacing
 from training.rendering.lighting import Light, sample_lights
@@ -28,8 +28,8 @@ def sample_scene(rng: Generator) -> Scene:
         rotation_degrees=90 * quarter_turn_count + rng.normal(0, 5),
         perspective=(rng.normal(0, 0.03), rng.normal(0, 0.05)),
         curl_mm=rng.normal(0, 1.5),
-        paper_rgb=PAPER_COLOURS[rng.integers(len(PAPER_COLOURS))],
-        table_rgb=TABLE_COLOURS[rng.integers(len(TABLE_COLOURS))],
+        paper_rgb=sample_item(rng, PAPER_COLOURS),
+        table_rgb=sample_item(rng, TABLE_COLOURS),
         render_table=sample_surface_renderer(rng),
         exposure=rng.uniform(0.6, 1),
         shadow_depth=rng.uniform(0.2, 0.5) if rng.random() < 0.3 else 0,
@@ -63,5 +63,7 @@ def sample_short_page(rng: Generator, text: str, azimuth_degrees: float) -> Page
         origin=(rng.uniform(15, 90), rng.uniform(15, 140)),
         spacing=sample_spacing(rng),
         sheet=replace(A4_SHEET, dot_profile=sample_dot_profile(rng), lights=(light,)),
-        scene=Scene(rotation_degrees=rng.normal(0, 4), render_table=render_laminate),
+        scene=Scene(
+            rotation_degrees=rng.normal(0, 4), render_table=render_laminate, noise_level=0.7
+        ),
     )

@@ -22,7 +22,11 @@ old grey horse.
 apples. Can we go back in
 June? I hope so!"""
 NOTE_TEXT = "The quick brown fox\njumps over 2 lazy dogs.\nWhere did it go next?\nNobody knows!"
-VERSO_TEXT = "This is the other side of\nthe sheet, and none of it\nbelongs in the text that\nthe reader gives back.\nIt has one more line."
+VERSO_TEXT = """This is the other side of
+the sheet, and none of it
+belongs in the text that
+the reader gives back.
+It has one more line."""
 WIDE_LINES = (
     "Wide paper holds up to 42 cells on a line",
     "and a page of it has room for 25 lines.",
@@ -30,10 +34,11 @@ WIDE_LINES = (
     "the first one at the top left corner to",
     "the very last one down at the far right.",
 )
-CONTRACTED_BRAILLE = "⠠⠮⠀⠡⠝⠀⠺⠢⠞⠀⠞⠕⠀⠮⠀⠏⠜⠅⠀⠾\n⠸⠮⠀⠐⠍⠀⠯⠀⠌⠁⠽⠫⠀⠐⠮⠀⠿\n⠁⠝⠀⠓⠳⠗⠀⠔⠀⠮⠀⠍⠕⠗⠝⠬⠲"
-NOT_GRADE_1_BRAILLE = "⠹⠱⠫⠻⠀⠳⠪⠺⠹⠀⠮⠾⠷⠯\n⠫⠱⠹⠀⠻⠳⠪⠀⠷⠮⠾⠀⠹⠱\n⠳⠻⠫⠱⠀⠹⠺⠪⠳⠀⠯⠷⠮⠾"
+CONTRACTED_BRAILLE = "⠠⠮⠀⠡⠝⠀⠺⠢⠞⠀⠞⠕⠀⠮⠀⠃⠊⠛⠀⠏⠜⠅⠀⠾\n⠁⠀⠅⠊⠞⠑⠀⠯⠀⠏⠇⠁⠽⠫⠀⠛⠁⠍⠑⠎\n⠥⠝⠞⠊⠇⠀⠇⠁⠞⠑⠀⠔⠀⠮⠀⠍⠕⠗⠝⠬⠲"
+# Arithmetic in the Nemeth code.
+NOT_GRADE_1_BRAILLE = "⠷⠢⠬⠔⠾⠌⠶⠀⠨⠅⠀⠝\n⠷⠔⠢⠤⠢⠾⠌⠔⠀⠨⠅⠀⠞⠑⠝\n⠷⠶⠶⠬⠶⠾⠌⠶⠀⠨⠅⠀⠁⠝⠎⠺⠑⠗"
 
-PLAIN_SCENE = Scene(render_table=render_laminate)
+PLAIN_SCENE = Scene(render_table=render_laminate, noise_level=0.7)
 
 
 def create_note(sheet: Sheet = A4_SHEET, scene: Scene = PLAIN_SCENE) -> Page:
@@ -119,7 +124,7 @@ PAPER_PAGES = {
     "interpoint-light-bottom": replace(create_lit_note(Light(190)), verso_text=VERSO_TEXT),
     "interpoint-light-left": replace(create_lit_note(Light(265)), verso_text=VERSO_TEXT),
     "pen-marks": create_note(Sheet(width=180, height=80, pen_stroke_count=25)),
-    "print": create_note(replace(A4_SHEET, print_line_count=20)),
+    "print": replace(create_note(replace(A4_SHEET, print_line_count=20)), origin=(18, 230)),
     "binder-holes": create_note(scene=replace(PLAIN_SCENE, has_binder_holes=True)),
 }
 CONTENT_PAGES = {
