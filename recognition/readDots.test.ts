@@ -87,10 +87,11 @@ describe("grid", () => {
     expect(readBraille(dots)).toBe(LONG_TEXT);
   });
 
-  it("follows a pitch that perspective changes down the page", () => {
-    const dots = moveDots(createDots(LONG_TEXT), ({ x, y }) => {
-      const depth = 1.15 - y / 4000;
-      return { x: 700 + (x - 500) / depth, y: y / depth };
+  it.each(["x", "y"])("undoes a 30° camera tilt along the %s axis", (axis) => {
+    const dots = moveDots(createDots(LONG_TEXT), (dot) => {
+      const depth = 1 + (dot[axis] - 500) / 2000;
+      const position = { x: dot.x - 500, y: dot.y - 500, [axis]: 0.87 * (dot[axis] - 500) };
+      return { x: 900 + position.x / depth, y: 900 + position.y / depth };
     });
     expect(readBraille(dots)).toBe(LONG_TEXT);
   });

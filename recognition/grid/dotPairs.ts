@@ -2,6 +2,7 @@ import { sampleIndices } from "@/recognition/math";
 import type { Point } from "@/recognition/types";
 
 const MIN_PAIR_DISTANCE = 0.55;
+const SAMPLE_SIZE_FACTOR = 6;
 
 export type Axis = "x" | "y";
 
@@ -18,6 +19,11 @@ export interface PairSearch {
   /** The greatest offset across `axis`. */
   tolerance: number;
   sampleCount: number;
+}
+
+/** The sample grows slowly with the page: 60 of 100 dots, and 300 of 2,500. */
+export function getSampleCount(dots: readonly Point[]): number {
+  return Math.ceil(SAMPLE_SIZE_FACTOR * Math.sqrt(dots.length));
 }
 
 /** For each dot of a sample, returns its pairs with the dots that follow it along the axis. */

@@ -1,7 +1,8 @@
 import { range } from "d3-array";
-import { CholeskyDecomposition, Matrix } from "ml-matrix";
 
 import type { Point } from "@/recognition/types";
+
+import { solveLeastSquares } from "./leastSquares";
 
 /** About half a page. Terms stay near or below 1, and are negligible on a short text. */
 const COORDINATE_SCALE = 50;
@@ -52,21 +53,11 @@ export function evaluatePolynomial(c: Polynomial, point: Point): number {
 
 /** Returns the ridge least-squares solution of `constraints`. */
 export function fitPolynomial(constraints: readonly DifferenceConstraint[]): Polynomial {
-  const normalMatrix = Matrix.diag(RIDGE_PENALTIES).to2DArray();
-  const moments = [...ZERO_POLYNOMIAL];
-  for (const { from, to, difference } of constraints) {
+  const equations = constraints.map(({ from, to, difference }) => {
     const fromTerms = getTerms(from);
     const terms = getTerms(to);
-    for (let row = 0; row < TERM_COUNT; row++) {
-      terms[row] -= fromTerms[row];
-      const term = terms[row];
-      const products = normalMatrix[row];
-      moments[row] += term * difference;
-      for (let column = 0; column <= row; column++) products[column] += term * terms[column];
-    }
-  }
-  const symmetricMatrix = normalMatrix.map((products, row) =>
-    products.map((product, column) => (column > row ? normalMatrix[column][row] : product)),
-  );
-  return new CholeskyDecomposition(symmetricMatrix).solve(Matrix.columnVector(moments)).to1DArray();
+    for (let index = 0; index < TERM_COUNT; index++) terms[index] -= fromTerms[index];
+    return { terms, value: difference };
+  });
+  return solveLeastSquares(equations, RIDGE_PENALTIES);
 }

@@ -1,10 +1,12 @@
 import { greatest } from "d3-array";
 
 import { selectAcceptedDots } from "@/recognition/dots/acceptedDots";
+import { applyHomography, invertHomography } from "@/recognition/imaging/homography";
 import type { Point } from "@/recognition/types";
 
 import { estimateCellSpacing, STANDARD_SPACING } from "./cellSpacing";
-import { findDotPairs, type Axis, type DotPair } from "./dotPairs";
+import { findDotPairs, getSampleCount, type Axis, type DotPair } from "./dotPairs";
+import { estimatePerspective } from "./estimatePerspective";
 import {
   evaluatePolynomial,
   fitPolynomial,
@@ -15,11 +17,11 @@ import {
 import type { CellSpacing, GridDot } from "./types";
 
 /** Each fit straightens the rows enough for the next one to pair dots that are farther apart. */
-const PAGE_PAIR_DISTANCES = [2.3, 5.5, 10, 18];
-/** A fit samples this multiple of the square root of the dot count: 350 of 2,500 dots. */
-const SAMPLE_SIZE_FACTOR = 7;
+const PAGE_PAIR_DISTANCES = [1.3, 3.1, 10];
 const ALIGNMENT_TOLERANCE = 0.4;
 const PERIOD_TOLERANCE = 0.35;
+/** Beyond any page. A stray dot near the horizon of the perspective maps to any distance. */
+const MAX_COORDINATE = 250;
 const INVERSION_ITERATION_COUNT = 3;
 
 /** The displacement along each axis that straightens the page. */
@@ -104,14 +106,23 @@ function fitCorrection(
 
 /**
  * Removes perspective and paper curl, so that rows are level, columns are vertical and the pitches
- * are uniform. `dots` must be centred on the origin.
+ * are uniform. `distortedDots` must be centred on the origin.
  */
 export function straightenDots(
-  dots: readonly GridDot[],
+  distortedDots: readonly GridDot[],
   pairDistances: readonly number[] = PAGE_PAIR_DISTANCES,
 ): StraightenedDots {
+  const perspective = estimatePerspective(selectAcceptedDots(distortedDots));
+  const inversePerspective = invertHomography(perspective);
+  const dots = distortedDots
+    .map((dot) => {
+      const { x, y } = applyHomography(perspective, dot);
+      return { x, y, confidence: dot.confidence };
+    })
+    .filter((dot) => Math.abs(dot.x) < MAX_COORDINATE && Math.abs(dot.y) < MAX_COORDINATE);
+
   const acceptedDots = selectAcceptedDots(dots);
-  const sampleCount = Math.ceil(SAMPLE_SIZE_FACTOR * Math.sqrt(acceptedDots.length));
+  const sampleCount = getSampleCount(acceptedDots);
   let correction: Correction = { x: ZERO_POLYNOMIAL, y: ZERO_POLYNOMIAL };
   let spacing = STANDARD_SPACING;
   for (const maxDistance of pairDistances) {
@@ -129,6 +140,7 @@ export function straightenDots(
   return {
     dots: dots.map((dot) => correctDot(dot, correction)),
     spacing,
-    restorePoint: (point) => invertCorrection(point, correction),
+    restorePoint: (point) =>
+      applyHomography(inversePerspective, invertCorrection(point, correction)),
   };
 }

@@ -15,8 +15,8 @@ import { getLanguageScore } from "./languageScore";
 
 /** About 80 cells, which is ample evidence and keeps several grid fits cheap. */
 const SAMPLE_DOT_COUNT = 220;
-/** A sample is too small for paper to curl much, so two passes straighten it. */
-const SAMPLE_PAIR_DISTANCES = [3.1, 6];
+/** A sample is too small for paper to curl much, so one pass straightens it. */
+const SAMPLE_PAIR_DISTANCES = [6];
 /** The log-likelihood lost for each dot that does not fit the grid. */
 const MISFIT_PENALTY = 4;
 
