@@ -8,7 +8,8 @@ export type ScannerStatus = "searching" | "steadying" | "capturing";
 
 interface ScannerGuidance {
   status: ScannerStatus;
-  tip: string;
+  /** What to do if the search is not succeeding. */
+  searchTip: string | null;
 }
 
 /** Chooses the status line and the tip, and announces whichever of the two is more specific. */
@@ -39,5 +40,5 @@ export function useScannerGuidance(
   const status = getStatus();
   const searchTip = status === "searching" ? getSearchTip() : null;
   useThrottledAnnouncement(isCameraReady ? (searchTip ?? t(`scanner.${status}`)) : null);
-  return { status, tip: searchTip ?? t("scanner.framingTip") };
+  return { status, searchTip };
 }

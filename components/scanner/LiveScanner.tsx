@@ -39,7 +39,7 @@ export function LiveScanner({
     onPageRemoved: photoInput.markPageRemoved,
     onPageSteady: capturePhoto,
   });
-  const { status, tip } = useScannerGuidance(detection, photoInput, frameSource !== null);
+  const { status, searchTip } = useScannerGuidance(detection, photoInput, frameSource !== null);
 
   useEffect(() => {
     if (frameSource) {
@@ -72,7 +72,7 @@ export function LiveScanner({
         )}
       </Viewfinder>
       <ScannerControls
-        tip={tip}
+        searchTip={searchTip}
         isShutterEnabled={availableSource !== null}
         onCapture={capturePhoto}
         onImport={photoInput.importPhoto}

@@ -35,7 +35,6 @@ export function PageOutline({ page, previewSize }: PageOutlineProps): ReactEleme
 
   return (
     <Canvas style={StyleSheet.absoluteFill}>
-      <Path path={path} color={colors.brandFill} opacity={0.08} />
       <Group style="stroke" strokeJoin="round">
         <Path path={path} color={colors.onBrandFill} strokeWidth={8} />
         <Path path={path} color={colors.brandFill} strokeWidth={4} />

@@ -15,7 +15,8 @@ const SHUTTER_SIZE = 78;
 const TIP_HEIGHT = 48;
 
 interface ScannerControlsProps {
-  tip: string;
+  /** Replaces the general framing tip, and is emphasised. */
+  searchTip: string | null;
   isShutterEnabled: boolean;
   onCapture: () => void;
   onImport: () => void;
@@ -23,7 +24,7 @@ interface ScannerControlsProps {
 }
 
 export function ScannerControls({
-  tip,
+  searchTip,
   isShutterEnabled,
   onCapture,
   onImport,
@@ -42,8 +43,12 @@ export function ScannerControls({
   return (
     <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.md }]}>
       <View style={styles.tip}>
-        <AppText variant="caption" align="center">
-          {tip}
+        <AppText
+          variant={isLargeText ? "caption" : "body"}
+          color={searchTip === null ? "secondaryText" : "warningText"}
+          align="center"
+        >
+          {searchTip ?? t("scanner.framingTip")}
         </AppText>
       </View>
       <View style={styles.row}>
@@ -75,7 +80,7 @@ export function ScannerControls({
 
 const createStyles = defineStyles(({ colors, fontScale }) => ({
   controls: { paddingHorizontal: spacing.md },
-  tip: { minHeight: TIP_HEIGHT * fontScale, justifyContent: "center", paddingVertical: spacing.xs },
+  tip: { minHeight: TIP_HEIGHT * fontScale, justifyContent: "center", marginVertical: spacing.xs },
   row: { flexDirection: "row", alignItems: "center" },
   sideButton: { flex: 1 },
   shutter: {

@@ -5,6 +5,7 @@ import { useThemedStyles } from "@/context/ThemeContext";
 import type { DetectedPage } from "@/recognition/capture/inspectPreviewFrame";
 import { defineStyles, spacing } from "@/theme";
 
+import { FramingGuide } from "./FramingGuide";
 import { PageOutline } from "./PageOutline";
 
 /** The sensor's own ratio, at which the preview shows exactly what a capture holds. */
@@ -30,7 +31,7 @@ export function Viewfinder({ page, statusLine, children }: ViewfinderProps): Rea
     <View style={styles.area} onLayout={fitPreview}>
       <View aria-hidden style={[styles.preview, previewSize]}>
         {children}
-        {page && <PageOutline page={page} previewSize={previewSize} />}
+        {page ? <PageOutline page={page} previewSize={previewSize} /> : <FramingGuide />}
       </View>
       <View style={[styles.statusLine, { height: previewSize.height }]}>{statusLine}</View>
     </View>
