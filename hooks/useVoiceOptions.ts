@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,6 +20,13 @@ export interface VoiceOptions {
   selectedOption: VoiceOption;
 }
 
+/** Falls back to the tag `language` itself. Hermes has no `Intl.DisplayNames`. */
+function getRegionName(t: TFunction, language: string): string {
+  const regionNames: Partial<Record<string, string>> = t("regions", { returnObjects: true });
+  const [, regionCode] = language.split("-");
+  return regionNames[regionCode] ?? language;
+}
+
 /** Lists the English voices, and again after each visit to another app, which may install one. */
 export function useVoiceOptions(): VoiceOptions {
   const { t } = useTranslation();
@@ -37,7 +45,7 @@ export function useVoiceOptions(): VoiceOptions {
   const installedOptions = voices.map((voice, index) => ({
     value: voice.id,
     label: voice.name ?? t("settings.numberedVoice", { number: index + 1 }),
-    detail: voice.language,
+    detail: getRegionName(t, voice.language),
   }));
   return {
     options: [defaultOption, ...installedOptions],

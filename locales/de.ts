@@ -218,6 +218,17 @@ export const de: Translation = {
     iconFailed: "Das App-Symbol ließ sich nicht ändern.",
     saveFailed: "Die Einstellung ließ sich nicht sichern. Versuch es erneut.",
   },
+  regions: {
+    AU: "Australien",
+    CA: "Kanada",
+    GB: "Vereinigtes Königreich",
+    IE: "Irland",
+    IN: "Indien",
+    NG: "Nigeria",
+    NZ: "Neuseeland",
+    US: "Vereinigte Staaten",
+    ZA: "Südafrika",
+  },
   privacy: {
     title: "Datenschutz",
     onDevice:

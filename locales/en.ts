@@ -212,6 +212,17 @@ export const en = {
     iconFailed: "The app icon could not be changed.",
     saveFailed: "That setting could not be saved. Try again.",
   },
+  regions: {
+    AU: "Australia",
+    CA: "Canada",
+    GB: "United Kingdom",
+    IE: "Ireland",
+    IN: "India",
+    NG: "Nigeria",
+    NZ: "New Zealand",
+    US: "United States",
+    ZA: "South Africa",
+  },
   privacy: {
     title: "Privacy",
     onDevice:

@@ -218,6 +218,17 @@ export const es: Translation = {
     iconFailed: "No se ha podido cambiar el icono.",
     saveFailed: "No se ha podido guardar el ajuste. Inténtalo de nuevo.",
   },
+  regions: {
+    AU: "Australia",
+    CA: "Canadá",
+    GB: "Reino Unido",
+    IE: "Irlanda",
+    IN: "India",
+    NG: "Nigeria",
+    NZ: "Nueva Zelanda",
+    US: "Estados Unidos",
+    ZA: "Sudáfrica",
+  },
   privacy: {
     title: "Privacidad",
     onDevice:

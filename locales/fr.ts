@@ -220,6 +220,17 @@ export const fr: Translation = {
     iconFailed: "Impossible de changer l’icône.",
     saveFailed: "Impossible d’enregistrer ce réglage. Réessayez.",
   },
+  regions: {
+    AU: "Australie",
+    CA: "Canada",
+    GB: "Royaume-Uni",
+    IE: "Irlande",
+    IN: "Inde",
+    NG: "Nigeria",
+    NZ: "Nouvelle-Zélande",
+    US: "États-Unis",
+    ZA: "Afrique du Sud",
+  },
   privacy: {
     title: "Confidentialité",
     onDevice:

@@ -220,6 +220,17 @@ export const it: Translation = {
     iconFailed: "Impossibile cambiare l’icona.",
     saveFailed: "Impossibile salvare l’impostazione. Riprova.",
   },
+  regions: {
+    AU: "Australia",
+    CA: "Canada",
+    GB: "Regno Unito",
+    IE: "Irlanda",
+    IN: "India",
+    NG: "Nigeria",
+    NZ: "Nuova Zelanda",
+    US: "Stati Uniti",
+    ZA: "Sudafrica",
+  },
   privacy: {
     title: "Privacy",
     onDevice:

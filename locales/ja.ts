@@ -217,6 +217,17 @@ export const ja: Translation = {
     iconFailed: "アイコンを変更できませんでした。",
     saveFailed: "設定を保存できませんでした。もう一度お試しください。",
   },
+  regions: {
+    AU: "オーストラリア",
+    CA: "カナダ",
+    GB: "イギリス",
+    IE: "アイルランド",
+    IN: "インド",
+    NG: "ナイジェリア",
+    NZ: "ニュージーランド",
+    US: "アメリカ合衆国",
+    ZA: "南アフリカ",
+  },
   privacy: {
     title: "プライバシー",
     onDevice:

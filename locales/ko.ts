@@ -213,6 +213,17 @@ export const ko: Translation = {
     iconFailed: "앱 아이콘을 바꾸지 못했습니다.",
     saveFailed: "설정을 저장하지 못했습니다. 다시 시도하세요.",
   },
+  regions: {
+    AU: "오스트레일리아",
+    CA: "캐나다",
+    GB: "영국",
+    IE: "아일랜드",
+    IN: "인도",
+    NG: "나이지리아",
+    NZ: "뉴질랜드",
+    US: "미국",
+    ZA: "남아프리카",
+  },
   privacy: {
     title: "개인정보 보호",
     onDevice:

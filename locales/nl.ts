@@ -221,6 +221,17 @@ export const nl: Translation = {
     iconFailed: "Het appsymbool kon niet worden gewijzigd.",
     saveFailed: "De instelling kon niet worden bewaard. Probeer het opnieuw.",
   },
+  regions: {
+    AU: "Australië",
+    CA: "Canada",
+    GB: "Verenigd Koninkrijk",
+    IE: "Ierland",
+    IN: "India",
+    NG: "Nigeria",
+    NZ: "Nieuw-Zeeland",
+    US: "Verenigde Staten",
+    ZA: "Zuid-Afrika",
+  },
   privacy: {
     title: "Privacy",
     onDevice:

@@ -222,6 +222,17 @@ export const pl: Translation = {
     iconFailed: "Nie udało się zmienić ikony.",
     saveFailed: "Nie udało się zapisać ustawienia. Spróbuj ponownie.",
   },
+  regions: {
+    AU: "Australia",
+    CA: "Kanada",
+    GB: "Wielka Brytania",
+    IE: "Irlandia",
+    IN: "Indie",
+    NG: "Nigeria",
+    NZ: "Nowa Zelandia",
+    US: "Stany Zjednoczone",
+    ZA: "Republika Południowej Afryki",
+  },
   privacy: {
     title: "Prywatność",
     onDevice:

@@ -220,6 +220,17 @@ export const pt: Translation = {
     iconFailed: "Não foi possível mudar o ícone.",
     saveFailed: "Não foi possível salvar o ajuste. Tente de novo.",
   },
+  regions: {
+    AU: "Austrália",
+    CA: "Canadá",
+    GB: "Reino Unido",
+    IE: "Irlanda",
+    IN: "Índia",
+    NG: "Nigéria",
+    NZ: "Nova Zelândia",
+    US: "Estados Unidos",
+    ZA: "África do Sul",
+  },
   privacy: {
     title: "Privacidade",
     onDevice:

@@ -217,6 +217,17 @@ export const tr: Translation = {
     iconFailed: "Simge değiştirilemedi.",
     saveFailed: "Ayar kaydedilemedi. Yeniden deneyin.",
   },
+  regions: {
+    AU: "Avustralya",
+    CA: "Kanada",
+    GB: "Birleşik Krallık",
+    IE: "İrlanda",
+    IN: "Hindistan",
+    NG: "Nijerya",
+    NZ: "Yeni Zelanda",
+    US: "Amerika Birleşik Devletleri",
+    ZA: "Güney Afrika",
+  },
   privacy: {
     title: "Gizlilik",
     onDevice:

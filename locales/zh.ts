@@ -207,6 +207,17 @@ export const zh: Translation = {
     iconFailed: "未能更换应用图标。",
     saveFailed: "未能保存该设置，请重试。",
   },
+  regions: {
+    AU: "澳大利亚",
+    CA: "加拿大",
+    GB: "英国",
+    IE: "爱尔兰",
+    IN: "印度",
+    NG: "尼日利亚",
+    NZ: "新西兰",
+    US: "美国",
+    ZA: "南非",
+  },
   privacy: {
     title: "隐私",
     onDevice: "Interline 在本设备上读取和存储你的页面。没有账户，不收集分析数据，也不访问网络。",

@@ -43,6 +43,11 @@ describe("speech", () => {
     expect(calls.speechStopCount).toBe(0);
   });
 
+  it("names the region of each voice", async () => {
+    await pressControl("button", /^Voice,/);
+    expect(screen.getByRole("radio", { name: "Voice 2" })).toHaveTextContent(/United Kingdom$/);
+  });
+
   it("stores the voice that is pressed", async () => {
     await pressControl("button", /^Voice,/);
     await pressControl("radio", "Voice 2");

@@ -8,13 +8,14 @@ import { Icon } from "@/components/common/Icon";
 import { Sheet } from "@/components/common/Sheet";
 import { Touchable } from "@/components/common/Touchable";
 import { useThemedStyles } from "@/context/ThemeContext";
-import { defineStyles, radii, sizes, spacing, type TextVariant } from "@/theme";
+import { defineStyles, radii, sizes, spacing } from "@/theme";
 
 interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
-  detailVariant?: TextVariant;
+  /** Set if `detail` is an example of a scan, which is English in every interface language. */
+  detailVariant?: "braille" | "scannedText";
 }
 
 export interface SheetVisibility {
@@ -60,7 +61,7 @@ export function OptionSheet<Value extends string | null>({
                   <AppText
                     variant={option.detailVariant ?? "caption"}
                     color="secondaryText"
-                    isEnglish
+                    isEnglish={option.detailVariant !== undefined}
                   >
                     {option.detail}
                   </AppText>
