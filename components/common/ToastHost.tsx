@@ -24,12 +24,8 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
   const styles = useThemedStyles(createStyles);
   return (
     <View role="alert" aria-hidden={!isVisible} style={styles.card}>
-      {type === "error" ? (
-        <Icon name="alert-circle" color="brandText" />
-      ) : (
-        <Icon name="checkmark-circle" color="success" />
-      )}
-      <AppText variant="label" style={styles.message}>
+      <Icon name={type === "error" ? "alert-circle" : "checkmark-circle"} color="background" />
+      <AppText variant="label" color="background" style={styles.message}>
         {text1}
       </AppText>
     </View>
@@ -43,10 +39,10 @@ const createStyles = defineStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.sm,
     padding: spacing.md,
-    borderWidth: sizes.border,
-    borderColor: colors.controlBorder,
-    borderRadius: radii.lg,
-    backgroundColor: colors.card,
+    borderRadius: radii.xl,
+    // The palette is inverted, so that a toast stands out from the cards under it.
+    backgroundColor: colors.text,
+    boxShadow: `0 6px 24px ${colors.shadow}`,
   },
   message: { flexShrink: 1 },
 }));
