@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createTestServices } from "@/dev/testing/createTestServices";
 import { advanceTime, pressControl, renderApp } from "@/dev/testing/renderApp";
@@ -45,7 +45,8 @@ describe("speech", () => {
 
   it("names the region of each voice", async () => {
     await pressControl("button", /^Voice,/);
-    expect(screen.getByRole("radio", { name: "Voice 2" })).toHaveTextContent(/United Kingdom$/);
+    const option = within(screen.getByRole("radio", { name: "Voice 2" }));
+    expect(option.getByText("United Kingdom")).toBeOnTheScreen();
   });
 
   it("stores the voice that is pressed", async () => {
