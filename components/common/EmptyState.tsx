@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useThemedStyles } from "@/context/ThemeContext";
+import { useTheme, useThemedStyles } from "@/context/ThemeContext";
 import { defineStyles, radii, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -10,24 +10,30 @@ import { Icon, type IconName } from "./Icon";
 interface EmptyStateProps {
   icon: IconName;
   title: string;
-  message?: string;
+  message: string;
+  /** Uses a smaller badge and title, to fit a card on a small phone. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ icon, title, message }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isCompact = false,
+}: EmptyStateProps): ReactElement {
+  const { isLargeText } = useTheme();
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.container}>
-      <View style={styles.badge}>
+      <View style={[styles.badge, { width: isCompact || isLargeText ? 88 : 120 }]}>
         <Icon name={icon} size={52} color="brandText" />
       </View>
-      <AppText variant="screenTitle" align="center" isHeading>
+      <AppText variant={isCompact ? "sheetTitle" : "screenTitle"} align="center" isHeading>
         {title}
       </AppText>
-      {message !== undefined && (
-        <AppText color="secondaryText" align="center">
-          {message}
-        </AppText>
-      )}
+      <AppText color="secondaryText" align="center">
+        {message}
+      </AppText>
     </View>
   );
 }
@@ -42,7 +48,6 @@ const createStyles = defineStyles(({ colors, isLargeText }) => ({
     paddingVertical: spacing.lg,
   },
   badge: {
-    width: isLargeText ? 88 : 120,
     aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Icon, type IconName } from "@/components/common/Icon";
+import { EmptyState } from "@/components/common/EmptyState";
+import type { IconName } from "@/components/common/Icon";
 import { Screen } from "@/components/common/Screen";
 import { ReportSheet } from "@/components/report/ReportSheet";
 import { useScanStore } from "@/context/ScanStoreContext";
@@ -54,13 +54,7 @@ export function ScanError({ failure, onBack }: ScanErrorProps): ReactElement {
     <>
       <Screen onBack={onBack} footer={footer}>
         <Card style={styles.card}>
-          <Icon name={FAILURE_ICONS[failure]} size={56} color="brandText" />
-          <AppText variant="sheetTitle" align="center" isHeading>
-            {title}
-          </AppText>
-          <AppText color="secondaryText" align="center">
-            {message}
-          </AppText>
+          <EmptyState icon={FAILURE_ICONS[failure]} title={title} message={message} isCompact />
         </Card>
       </Screen>
       <ReportSheet isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />
@@ -69,11 +63,5 @@ export function ScanError({ failure, onBack }: ScanErrorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: "center",
-    gap: spacing.sm,
-    marginVertical: "auto",
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xl,
-  },
+  card: { marginVertical: "auto", paddingHorizontal: spacing.sm },
 });
