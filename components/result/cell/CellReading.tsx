@@ -16,7 +16,7 @@ export function CellReading({ description }: { description: CellDescription }): 
       </AppText>
       <View style={styles.value}>
         {print === "" ? (
-          <AppText variant="sheetTitle" align="center">
+          <AppText variant="button" align="center">
             {name}
           </AppText>
         ) : (

@@ -9,7 +9,7 @@ import { radii, spacing } from "@/theme";
 
 const APPEARANCES = {
   lowConfidence: { icon: "alert-circle-outline", color: "warningText", background: "warningTint" },
-  edited: { icon: "pencil-outline", color: "text", background: "control" },
+  edited: { icon: "create-outline", color: "text", background: "control" },
 } as const;
 
 export function CellStatusBadge({ status }: { status: keyof typeof APPEARANCES }): ReactElement {
