@@ -4,7 +4,7 @@ import { createI18n } from "@/i18n/createI18n";
 
 import { SCENES } from "./scenes";
 import { getCalls, pressButton, updateScenario, waitForSheet } from "./support/actions";
-import { saveOpenScan } from "./support/scanAndSave";
+import { saveOpenScan } from "./support/scanActions";
 import { setUpBrowser } from "./support/setUpBrowser";
 
 const openApp = setUpBrowser();
@@ -27,7 +27,7 @@ it("scans, reviews, saves and deletes a page by roles and labels alone", async (
   await pressButton(page, "Next cell");
   await page.getByRole("checkbox", { name: "dot 5" }).uncheck();
   await pressButton(page, "Done");
-  await saveOpenScan(page, "Greeting");
+  await saveOpenScan(page, t, "Greeting");
 
   await pressButton(page, "Back");
   await pressButton(page, "Library");

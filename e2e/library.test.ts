@@ -1,8 +1,11 @@
+import { createI18n } from "@/i18n/createI18n";
+
 import { getButton, pressButton, swipeToStart, waitForSheet, waitForText } from "./support/actions";
+import { saveOpenScan, scanPage } from "./support/scanActions";
 import { setUpBrowser } from "./support/setUpBrowser";
-import { scanAndSave } from "./support/scanAndSave";
 
 const openApp = setUpBrowser();
+const { t } = createI18n("en");
 
 describe("acceptance checks", () => {
   it("Empty library", async () => {
@@ -13,7 +16,8 @@ describe("acceptance checks", () => {
 
   it("Save, search and delete", async () => {
     const page = await openApp();
-    await scanAndSave(page, "Essay 1");
+    await scanPage(page, t, "hello");
+    await saveOpenScan(page, t, "Essay 1");
     await pressButton(page, "Back");
     await pressButton(page, "Library");
     await page.getByRole("searchbox").fill("essay");
@@ -26,7 +30,8 @@ describe("acceptance checks", () => {
 
 it("opens a saved scan after a restart", async () => {
   const page = await openApp();
-  await scanAndSave(page, "Essay 1");
+  await scanPage(page, t, "hello");
+  await saveOpenScan(page, t, "Essay 1");
   await page.reload();
   await pressButton(page, "Library");
   await pressButton(page, /^Essay 1,/);

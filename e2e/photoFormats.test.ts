@@ -1,44 +1,50 @@
-import type { Page } from "playwright-core";
-import sharp, { type Sharp } from "sharp";
+import sharp from "sharp";
 
-import { en } from "@/locales/en";
+import { createI18n } from "@/i18n/createI18n";
 
-import { pressButton, waitForText } from "./support/actions";
-import { getScenarioPath } from "./support/scanActions";
+import { getButton } from "./support/actions";
+import { getScenarioPath, importFile } from "./support/scanActions";
 import { setUpBrowser } from "./support/setUpBrowser";
 
 const openApp = setUpBrowser();
+const { t } = createI18n("en");
 
-async function importFile(buffer: Buffer): Promise<Page> {
+async function importBytes(buffer) {
   const page = await openApp();
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, en.scanner.import);
-  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  await importFile(page, t, { name: "photo.jpg", mimeType: "image/jpeg", buffer });
   return page;
 }
 
-function loadPhoto(): Sharp {
+function loadPhoto() {
   return sharp(getScenarioPath("hello"));
+}
+
+async function getErrorTitle(page) {
+  await getButton(page, "Retry").waitFor();
+  return page.getByRole("heading").innerText();
 }
 
 it("reads a 48 MP photo that is stored sideways with an EXIF orientation", async () => {
   const photo = loadPhoto().rotate(270).resize(8000, 6000).withMetadata({ orientation: 6 });
-  await waitForText(await importFile(await photo.toBuffer()), "Hello");
+  const page = await importBytes(await photo.toBuffer());
+  await getButton(page, "Report incorrect Braille").waitFor();
+  expect(await getButton(page, "Hello").isVisible()).toBe(true);
 });
 
 it("explains that a photo is under 800 px", async () => {
-  const page = await importFile(await loadPhoto().resize(799).toBuffer());
-  await waitForText(page, en.processing.tooSmallTitle);
+  const page = await importBytes(await loadPhoto().resize(799).toBuffer());
+  expect(await getErrorTitle(page)).toBe("This photo is too small");
 });
 
 it("explains that a photo is over 110 MP", async () => {
   const photo = sharp({
     create: { width: 11_000, height: 10_001, channels: 3, background: "white" },
   });
-  const page = await importFile(await photo.jpeg({ optimiseCoding: false }).toBuffer());
-  await waitForText(page, en.processing.tooLargeTitle);
+  const page = await importBytes(await photo.jpeg({ optimiseCoding: false }).toBuffer());
+  expect(await getErrorTitle(page)).toBe("This photo is too large");
 });
 
 it("explains that a file is not a photo", async () => {
-  await waitForText(await importFile(Buffer.from("Not an image")), en.scanner.importFailed);
+  const page = await importBytes(Buffer.from("Not an image"));
+  expect(await page.getByRole("alert").innerText()).toContain("That photo could not be opened.");
 });

@@ -1,8 +1,11 @@
-import { pressButton, waitForSheet, waitForText } from "./support/actions";
-import { scanAndSave } from "./support/scanAndSave";
+import { createI18n } from "@/i18n/createI18n";
+
+import { pressButton, updateScenario, waitForSheet, waitForText } from "./support/actions";
+import { saveOpenScan } from "./support/scanActions";
 import { setUpBrowser } from "./support/setUpBrowser";
 
 const openApp = setUpBrowser();
+const { t } = createI18n("en");
 
 it("requests nothing from another host during a whole visit", async () => {
   const requestedUrls = [];
@@ -11,7 +14,8 @@ it("requests nothing from another host during a whole visit", async () => {
     newPage.on("websocket", (socket) => requestedUrls.push(socket.url()));
   });
 
-  await scanAndSave(page, "Essay 1");
+  await updateScenario(page, { camera: "hello" });
+  await saveOpenScan(page, t, "Essay 1");
   await pressButton(page, "Copy");
   await pressButton(page, "Speak");
   await pressButton(page, "Export");

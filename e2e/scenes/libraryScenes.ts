@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import type { Page } from "playwright-core";
 
 import { pressButton, swipeToStart, waitForSheet, waitForText } from "../support/actions";
+import { saveOpenScan, scanPage } from "../support/scanActions";
 import { seedLibrary } from "../support/seedLibrary";
 import type { Scene } from "./types";
 
@@ -12,7 +13,19 @@ async function openSeededLibrary(page: Page, t: TFunction): Promise<void> {
 }
 
 export const libraryScenes: Scene[] = [
-  { name: "library", prepare: openSeededLibrary },
+  {
+    name: "library",
+    async prepare(page, t) {
+      // The newest row is a real scan, with the thumbnail that the app creates.
+      await seedLibrary(page);
+      await scanPage(page, t, "sample");
+      await saveOpenScan(page, t, "Farm visit");
+      await pressButton(page, t("common.back"));
+      await pressButton(page, t("library.title"));
+      await waitForText(page, "Farm visit");
+      await page.getByRole("alert").waitFor({ state: "hidden" });
+    },
+  },
   { name: "library-screen-reader", query: "screenReader=1", prepare: openSeededLibrary },
   {
     name: "library-empty",

@@ -4,8 +4,8 @@ import type { Page } from "playwright-core";
 import type { Photo } from "@/services/types";
 import type { ScanFailure } from "@/stores/scanFailure";
 
-import { pressButton, waitForSheet, waitForText } from "../support/actions";
-import { importPage } from "../support/scanActions";
+import { openSheet, waitForText } from "../support/actions";
+import { getScenarioPath, importFile } from "../support/scanActions";
 import type { Scene } from "./types";
 
 /** Imports a page whose picker result has `photoChanges` applied, and waits for `failure`. */
@@ -20,7 +20,7 @@ async function failImport(
     const { pick } = photos;
     photos.pick = () => pick().then((photo) => Object.assign(photo!, changes));
   }, photoChanges);
-  await importPage(page, t, "sample");
+  await importFile(page, t, getScenarioPath("sample"));
   await waitForText(page, t(`processing.${failure}Title`));
 }
 
@@ -31,7 +31,7 @@ export const processingScenes: Scene[] = [
     name: "processing",
     query: "stall=model",
     async prepare(page, t) {
-      await importPage(page, t, "sample");
+      await importFile(page, t, getScenarioPath("sample"));
       await page
         .getByLabel(t("processing.stageActive", { stage: t("processing.recognising") }))
         .waitFor();
@@ -67,8 +67,7 @@ export const processingScenes: Scene[] = [
     name: "report-without-image",
     async prepare(page, t) {
       await failImport(page, t, "corrupt", CORRUPT_PHOTO);
-      await pressButton(page, t("report.action"));
-      await waitForSheet(page, t("report.title"));
+      await openSheet(page, t("report.action"), t("report.title"));
     },
   },
 ];

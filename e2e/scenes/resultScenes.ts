@@ -1,29 +1,13 @@
 import type { TFunction } from "i18next";
 import type { Locator, Page } from "playwright-core";
 
-import { pressButton, waitForSheet, waitForText } from "../support/actions";
-import { scanPage } from "../support/scanActions";
-import { processingScenes } from "./processingScenes";
+import { openSheet, pressButton, waitForSheet, waitForText } from "../support/actions";
+import { saveOpenScan, scanPage, submitSaveSheet } from "../support/scanActions";
 import type { Scene } from "./types";
 
-async function openSheet(page: Page, buttonName: string, title: string): Promise<Locator> {
-  await pressButton(page, buttonName);
-  return waitForSheet(page, title);
-}
-
-async function openSaveSheet(page: Page, t: TFunction): Promise<Locator> {
-  await scanPage(page, t, "sample");
-  return openSheet(page, t("save.action"), t("save.title"));
-}
-
-async function saveSample(page: Page, t: TFunction, title: string): Promise<void> {
-  const sheet = await openSaveSheet(page, t);
-  await sheet.getByRole("textbox").fill(title);
-  await pressButton(sheet, t("save.action"));
-}
-
 async function reopenSample(page: Page, t: TFunction): Promise<void> {
-  await saveSample(page, t, "Essay 1");
+  await scanPage(page, t, "sample");
+  await saveOpenScan(page, t, "Essay 1");
   await pressButton(page, t("common.back"));
   await pressButton(page, t("library.title"));
   await page.getByRole("alert").waitFor({ state: "hidden" });
@@ -55,7 +39,6 @@ function createPageScene(name: string, pageName: string): Scene {
 }
 
 export const resultScenes: Scene[] = [
-  ...processingScenes,
   createPageScene("result", "sample"),
   createPageScene("result-one-word", "hello"),
   createPageScene("result-wide-paper", "wide-paper"),
@@ -89,7 +72,7 @@ export const resultScenes: Scene[] = [
     },
   },
   {
-    name: "cell-not-sure",
+    name: "cell-low-confidence",
     async prepare(page, t) {
       await openLowConfidenceSample(page, t);
       await startReview(page, t);
@@ -119,7 +102,7 @@ export const resultScenes: Scene[] = [
   {
     name: "discard-corrections",
     async prepare(page, t) {
-      await scanPage(page, t, "sample");
+      await scanPage(page, t, "hello");
       const sheet = await startReview(page, t);
       await sheet.getByRole("checkbox").last().click();
       await pressButton(sheet, t("common.done"));
@@ -129,17 +112,30 @@ export const resultScenes: Scene[] = [
   {
     name: "export",
     async prepare(page, t) {
-      await scanPage(page, t, "sample");
+      await scanPage(page, t, "hello");
       await openSheet(page, t("result.export"), t("result.export"));
     },
   },
-  { name: "save", prepare: openSaveSheet },
-  { name: "save-title-required", prepare: (page, t) => saveSample(page, t, "") },
+  {
+    name: "save",
+    async prepare(page, t) {
+      await scanPage(page, t, "hello");
+      await openSheet(page, t("save.action"), t("save.title"));
+    },
+  },
+  {
+    name: "save-title-required",
+    async prepare(page, t) {
+      await scanPage(page, t, "hello");
+      await waitForText(await submitSaveSheet(page, t, ""), t("save.titleRequired"));
+    },
+  },
   {
     name: "save-storage-full",
     query: "fail=storage",
     async prepare(page, t) {
-      await saveSample(page, t, "Essay 1");
+      await scanPage(page, t, "hello");
+      await submitSaveSheet(page, t, "Essay 1");
       await waitForText(page, t("save.storageFull"));
     },
   },

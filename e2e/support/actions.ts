@@ -22,6 +22,21 @@ export async function waitForSheet(page: Page, title: string | RegExp): Promise<
   return sheet;
 }
 
+export async function openSheet(
+  page: Page,
+  buttonName: string | RegExp,
+  title: string,
+): Promise<Locator> {
+  await pressButton(page, buttonName);
+  return waitForSheet(page, title);
+}
+
+/** Waits until the toast that shows `message` has faded in, so that its contrast is final. */
+export async function waitForToast(page: Page, message: string): Promise<void> {
+  const toast = await page.getByRole("alert").filter({ hasText: message }).elementHandle();
+  await page.waitForFunction((element) => element?.parentElement?.style.opacity === "1", toast);
+}
+
 /** Drags `target` toward the start of the reading direction. */
 export async function swipeToStart(target: Locator): Promise<void> {
   const { mouse } = target.page();

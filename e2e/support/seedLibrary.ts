@@ -8,7 +8,7 @@ const HOUR_MS = 3_600_000;
 const SCANS = [
   {
     title: "Essay 1",
-    ageHours: 0,
+    ageHours: 1,
     text: "My trip to the coast\n\nWe took the 9:15 train. The sea was cold, but we swam.",
   },
   {
@@ -29,6 +29,8 @@ export async function seedLibrary(page: Page): Promise<void> {
     const jpeg = await sharp("dev/pages/scenarios/sample.jpg")
       .resize(1200)
       .extract({ left: 280 + 120 * index, top: 380, width: 240, height: 240 })
+      // Raises the contrast, as `createThumbnail` does.
+      .linear([2.5, 2.5, 2.5], [-330, -326, -312])
       .toBuffer();
     const scan: NewScan = {
       id: `scan-${index}`,
