@@ -32,7 +32,7 @@ describe("--json with a missing file, a file that is no image and a photo", () =
     ]);
   });
 
-  it("goes on to print the record of the photo", () => {
+  it("prints the record of the photo after the failures", () => {
     const anyNumber = expect.any(Number);
     expect(records[2]).toEqual({
       file: PHOTO,

@@ -15,7 +15,7 @@ it("accepts a byte order mark and CRLF", () => {
   expect(runTranslate("\uFEFF⠁\r\n⠃\r\n").stdout).toBe("a\nb\n");
 });
 
-it("reports an invalid line and goes on", () => {
+it("reports an invalid line and continues", () => {
   expect(runTranslate("print\n⠃\n")).toMatchObject({
     status: 1,
     stdout: "\nb\n",

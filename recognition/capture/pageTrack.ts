@@ -2,7 +2,7 @@ import type { DetectedPage } from "./inspectPreviewFrame";
 
 export const STEADY_DURATION_MS = 1000;
 
-/** The corner movement that still counts as steady, as a fraction of the frame's diagonal. */
+/** The corner movement that is tolerated, as a fraction of the frame's diagonal. */
 const MAX_DRIFT_RATIO = 0.03;
 
 /** A run of preview frames that all show the page in one position, or all show no page. */

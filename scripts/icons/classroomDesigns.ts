@@ -1,4 +1,4 @@
-// Things with which the Braille cell is taught.
+// Teaching aids for the Braille cell.
 import {
   blurFragment,
   defineDome,
