@@ -78,6 +78,8 @@ describe("grid", () => {
     ["⠑⠑⠑⠀⠊⠊⠊⠀⠑⠊⠑\n⠊⠑⠊⠀⠕⠕⠕⠀⠑⠕"],
     ["⠁⠁⠁⠁⠀⠁⠁⠁⠁\n⠁⠁⠁⠁⠀⠁⠁⠁⠁"],
     ["⠕⠁⠅"],
+    ["⠥⠀⠧⠀⠺⠀⠭⠀⠽⠀⠵"],
+    ["⠅\n⠇\n⠍\n⠝"],
   ])("reads the practice page %j", (braille) => {
     expect(readBraille(createDots(braille))).toBe(braille);
   });

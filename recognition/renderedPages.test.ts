@@ -89,3 +89,8 @@ it("reports the rotation that makes the page upright", async () => {
   const { actual } = await scanScenario("rotated-90");
   expect(actual.rotationDegrees).toBe(270);
 });
+
+it("keeps a page as taken if no rotation reads as English", async () => {
+  const { actual } = await scanScenario("not-grade1");
+  expect(actual.rotationDegrees).toBe(0);
+});

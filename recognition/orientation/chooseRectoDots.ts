@@ -14,9 +14,9 @@ const MIN_SIDE_CELL_COUNT = 4;
 /** Log-odds for each unit of mean convexity, on a side with at least FULL_WEIGHT_DOT_COUNT dots. */
 const CONVEXITY_WEIGHT = 40;
 const FULL_WEIGHT_DOT_COUNT = 200;
-// Limits on `getDirectLogit`. Half of a text's dots read as random cells, which can look mirrored.
-const MIN_DIRECT_LOGIT = 10;
+/** Half of a text's dots read as random cells, which can look mirrored down to these log-odds. */
 const MAX_MIRRORED_LOGIT = -30;
+const MAX_SAME_SIDE_CONVEXITY_DIFFERENCE = 1.3;
 /** Fewer dots than this share that fit the grid but are shaded oppositely were erased. */
 const MAX_ERASED_RATIO = 0.06;
 const MAX_SINGLE_GRID_MISFIT_RATIO = 0.1;
@@ -30,13 +30,6 @@ export interface RectoDots {
 function getDirectLogit(scores: readonly OrientationScore[]): number {
   return (
     (max(scores, (score) => score.direct) ?? 0) - (max(scores, (score) => score.mirrored) ?? 0)
-  );
-}
-
-function isOneText(scores: readonly OrientationScore[]): boolean {
-  return (
-    getDirectLogit(scores) > MIN_DIRECT_LOGIT &&
-    scores.some((score) => score.misfitRatio < MAX_SINGLE_GRID_MISFIT_RATIO)
   );
 }
 
@@ -68,11 +61,14 @@ export function chooseRectoDots(
   // Under a flash or a ceiling lamp, the dots of a single-sided page are shaded in all directions.
   const mayBeOneSide =
     Math.min(largerLogit, smallerLogit) > MAX_MIRRORED_LOGIT &&
+    Math.abs(largerSide.meanConvexity - smallerSide.meanConvexity) <
+      MAX_SAME_SIDE_CONVEXITY_DIFFERENCE &&
     smallerSide.dotCount > MAX_ERASED_RATIO * largerSide.dotCount;
   if (mayBeOneSide) {
     const dots = regions.flatMap((region) => region.dots);
     const scores = scoreOrientations(sampleDots(dots, smallerSide.dots), lattice, rotations);
-    if (isOneText(scores)) return { dots, scores };
+    if (scores.some((score) => score.misfitRatio < MAX_SINGLE_GRID_MISFIT_RATIO))
+      return { dots, scores };
   }
   if (smaller.scores.every((score) => score.cellCount < MIN_SIDE_CELL_COUNT)) return larger;
 

@@ -20,11 +20,23 @@ const ALTERNATIVE_SPACINGS = [
 const ALTERNATIVE_SPACING_PENALTY = 3;
 /** Standard Braille is no smaller than this on a corrected page. */
 const MIN_ALTERNATIVE_DOT_PITCH_PX = 11;
-const CONCLUSIVE_SCORE = 10;
+const SKEW_PENALTY_PER_RADIAN = 8;
+const TYPICAL_DOT_PITCH_PX = 14;
+const PITCH_PENALTY_PER_DOUBLING = 2;
+/** Practice pages are shorter than this, so a longer page skips the alternatives. */
+const MAX_AMBIGUOUS_SUPPORT = 400;
 
 export interface Interpretation extends ScoredOrientation {
   lattice: DotLattice;
   rectoDots: readonly Dot[];
+}
+
+/** Most photos show a whole page, about level. */
+function getLatticePenalty({ dotPitch, skewRadians }: DotLattice): number {
+  return (
+    SKEW_PENALTY_PER_RADIAN * Math.abs(skewRadians) +
+    PITCH_PENALTY_PER_DOUBLING * Math.abs(Math.log2(dotPitch / TYPICAL_DOT_PITCH_PX))
+  );
 }
 
 /** Chooses the lattice, the side of the sheet and the rotation with which `dots` read as Braille. */
@@ -36,11 +48,16 @@ export function interpretDots(
   function tryLattice(lattice: DotLattice, penalty: number): Interpretation {
     const recto = chooseRectoDots(dots, lattice, rotations);
     const orientation = chooseOrientation(recto.scores);
-    return { ...orientation, score: orientation.score - penalty, lattice, rectoDots: recto.dots };
+    return {
+      ...orientation,
+      score: orientation.score - penalty - getLatticePenalty(lattice),
+      lattice,
+      rectoDots: recto.dots,
+    };
   }
 
   const measured = tryLattice(measuredLattice, 0);
-  if (measured.score >= CONCLUSIVE_SCORE) return measured;
+  if (measuredLattice.support > MAX_AMBIGUOUS_SUPPORT) return measured;
   const alternatives = ALTERNATIVE_SPACINGS.map(({ lengthInPitches, angleRadians }) => ({
     ...measuredLattice,
     dotPitch: measuredLattice.dotPitch / lengthInPitches,

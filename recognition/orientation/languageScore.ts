@@ -2,8 +2,7 @@ import { sum } from "d3-array";
 
 import { FULL_CELL } from "@/braille/dots";
 import { parseBraille } from "@/braille/parseBraille";
-import { translateCells } from "@/braille/translateCells";
-import type { BrailleCell, TranslatedCell } from "@/braille/types";
+import type { TranslatedCell } from "@/braille/types";
 
 /** Approximate share of each cell in Grade 1 English, raised for the rare letters of practice pages. */
 const FREQUENCY_CLASSES: [cells: string, frequency: number][] = [
@@ -25,8 +24,8 @@ const GRADE_MODELS = [
 ];
 
 // A lower bound on the score, so that another language or code favours no orientation.
-const OTHER_CODE_PRIOR_LOGIT = -6;
-const OTHER_CODE_CELL_LOGIT = -0.2;
+const OTHER_CODE_PRIOR_LOGIT = -3;
+const OTHER_CODE_CELL_LOGIT = -0.08;
 
 const FREQUENCY_BY_DOTS = new Map(
   FREQUENCY_CLASSES.flatMap(([cells, frequency]) =>
@@ -44,14 +43,11 @@ function getFrequency({ dots, role }: TranslatedCell, unknownCellFrequency: numb
  * Returns the log-likelihood ratio of non-blank `cells` being English, in Grade 1 or contracted, against
  * their being random. It uses single cells only, so spelling has no effect.
  */
-export function getLanguageScore(cells: readonly BrailleCell[]): number {
-  const translatedCells = translateCells(cells).cells;
+export function getLanguageScore(cells: readonly TranslatedCell[]): number {
   const scores = GRADE_MODELS.map(
     ({ unknownCellFrequency, priorLogit }) =>
       priorLogit +
-      sum(translatedCells, (cell) =>
-        Math.log(getFrequency(cell, unknownCellFrequency) / UNIFORM_FREQUENCY),
-      ),
+      sum(cells, (cell) => Math.log(getFrequency(cell, unknownCellFrequency) / UNIFORM_FREQUENCY)),
   );
   return Math.max(...scores, OTHER_CODE_PRIOR_LOGIT + OTHER_CODE_CELL_LOGIT * cells.length);
 }

@@ -1,12 +1,14 @@
 import { groups, least } from "d3-array";
 
 import { BLANK_CELL } from "@/braille/dots";
+import { translateCells } from "@/braille/translateCells";
 import type { BrailleCell } from "@/braille/types";
 import { selectAcceptedDots } from "@/recognition/dots/acceptedDots";
 import type { DotLattice } from "@/recognition/dots/dotLattice";
 import { getCentroid, normalizeDots } from "@/recognition/grid/fitGrid";
 import { groupDotsIntoCells } from "@/recognition/grid/groupDotsIntoCells";
 import { straightenDots } from "@/recognition/grid/straightenDots";
+import type { Grid } from "@/recognition/grid/types";
 import { convertToRadians } from "@/recognition/math";
 import type { Dot, Point, RotationDegrees } from "@/recognition/types";
 
@@ -17,8 +19,10 @@ import { getLanguageScore } from "./languageScore";
 const SAMPLE_DOT_COUNT = 220;
 /** A sample is too small for paper to curl much, so one pass straightens it. */
 const SAMPLE_PAIR_DISTANCES = [6];
-/** The log-likelihood lost for each dot that does not fit the grid. */
+// The log-likelihood lost for each dot that misses the grid, each cell and each line.
 const MISFIT_PENALTY = 4;
+const CELL_PENALTY = 0.5;
+const LINE_PENALTY = 2;
 
 export interface OrientationScore {
   rotationDegrees: RotationDegrees;
@@ -27,6 +31,7 @@ export interface OrientationScore {
   /** Log-likelihood that they are its mirror image. */
   mirrored: number;
   cellCount: number;
+  letterCount: number;
   /** The share of the dots that do not fit the grid. */
   misfitRatio: number;
 }
@@ -47,17 +52,17 @@ export function sampleDots(dots: readonly Dot[], centralDots: readonly Dot[] = d
   return acceptedDots.filter((_, index) => distances[index] <= maxDistance);
 }
 
-interface SampleReading {
-  cells: BrailleCell[];
-  misfit: number;
-}
-
-function readSample(sample: readonly Dot[], lattice: DotLattice, degrees: number): SampleReading {
+function readSample(sample: readonly Dot[], lattice: DotLattice, degrees: number): Grid {
   const angleRadians = convertToRadians(degrees) - lattice.skewRadians;
   const { gridDots } = normalizeDots(sample, lattice.dotPitch, angleRadians);
   const { dots, spacing } = straightenDots(gridDots, SAMPLE_PAIR_DISTANCES);
-  const { cells, misfit } = groupDotsIntoCells(dots, spacing);
-  return { cells: cells.filter((cell) => cell.dots !== BLANK_CELL), misfit };
+  return groupDotsIntoCells(dots, spacing);
+}
+
+/** Favours the reading that explains the dots with the fewest cells and lines, blank ones included. */
+function getLayoutScore({ cells, misfit }: Grid): number {
+  const lineCount = 1 + (cells.at(-1)?.row ?? 0);
+  return -(MISFIT_PENALTY * misfit + CELL_PENALTY * cells.length + LINE_PENALTY * lineCount);
 }
 
 /** Reads `sample` after each of `rotations`, and scores how much it looks like Braille. */
@@ -68,16 +73,20 @@ export function scoreOrientations(
 ): OrientationScore[] {
   // A page and its half turn have the same grid, so one fit serves both.
   return groups(rotations, (degrees) => degrees % 180).flatMap(([axisDegrees, axisRotations]) => {
-    const { cells, misfit } = readSample(sample, lattice, axisDegrees);
+    const grid = readSample(sample, lattice, axisDegrees);
+    const cells = grid.cells.filter((cell) => cell.dots !== BLANK_CELL);
+    const layoutScore = getLayoutScore(grid);
     return axisRotations.map((rotationDegrees) => {
       const isHalfTurn = rotationDegrees !== axisDegrees;
       const mirroredCells = isHalfTurn ? flipCellsVertically(cells) : flipCellsHorizontally(cells);
+      const directCells = translateCells(flipCellsHorizontally(mirroredCells)).cells;
       return {
         rotationDegrees,
-        direct: getLanguageScore(flipCellsHorizontally(mirroredCells)) - MISFIT_PENALTY * misfit,
-        mirrored: getLanguageScore(mirroredCells) - MISFIT_PENALTY * misfit,
+        direct: getLanguageScore(directCells) + layoutScore,
+        mirrored: getLanguageScore(translateCells(mirroredCells).cells) + layoutScore,
         cellCount: cells.length,
-        misfitRatio: misfit / Math.max(sample.length, 1),
+        letterCount: directCells.filter((cell) => cell.role === "letter").length,
+        misfitRatio: grid.misfit / Math.max(sample.length, 1),
       };
     });
   });
