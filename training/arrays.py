@@ -27,7 +27,7 @@ def resize_image(image: Array, scale: float) -> Array:
 
 
 def scale_points(points: Array, scale: float) -> Array:
-    """Map pixel-centre coordinates through `resize_image`."""
+    """Map pixel-center coordinates through `resize_image`."""
     return (points + 0.5) * scale - 0.5
 
 

@@ -41,16 +41,16 @@ def sample_orientation(rng: Generator) -> Array:
     return create_rotation(rng.integers(4) * np.pi / 2 + tilt) * [rng.choice([-1, 1]), 1]
 
 
-def sample_centre(rng: Generator, sample: Sample, crop_extent: float) -> Array:
+def sample_center(rng: Generator, sample: Sample, crop_extent: float) -> Array:
     size = np.array(sample.image.shape[::-1])
-    centre = rng.uniform(0, size)
+    center = rng.uniform(0, size)
     if rng.random() < min(ERROR_CROP_RATE * len(sample.error_points), MAX_ERROR_CROP_RATE):
-        centre = rng.choice(sample.error_points)
+        center = rng.choice(sample.error_points)
     elif len(sample.points) and rng.random() < 0.7:
-        centre = rng.choice(sample.points)
-    centre = centre + rng.uniform(-0.35, 0.35, 2) * crop_extent
+        center = rng.choice(sample.points)
+    center = center + rng.uniform(-0.35, 0.35, 2) * crop_extent
     margin = np.minimum(0.9 * crop_extent, size) / 2
-    return np.clip(centre, margin, size - margin)
+    return np.clip(center, margin, size - margin)
 
 
 def warp_image(image: Array, transform: Array, size: int, interpolation: int) -> Array:
@@ -65,7 +65,7 @@ def crop_sample(rng: Generator, sample: Sample) -> Sample:
     scale = dot_pitch / sample.dot_pitch
     orientation = sample_orientation(rng)
     linear = scale * orientation @ (np.eye(2) + rng.normal(0, 0.04, (2, 2)))
-    translation = CROP_SIZE / 2 - linear @ sample_centre(rng, sample, CROP_SIZE / scale)
+    translation = CROP_SIZE / 2 - linear @ sample_center(rng, sample, CROP_SIZE / scale)
     interpolation = cv2.INTER_CUBIC if rng.random() < 0.5 else cv2.INTER_LINEAR
     image = warp_image(
         sample.image, np.column_stack([linear, translation]), CROP_SIZE, interpolation
@@ -107,8 +107,8 @@ def compress_image(rng: Generator, image: Array, quality: int) -> Array:
     """Apply JPEG at a random scale and angle, since the app resamples a photo after decoding it."""
     photo_size = round(CROP_SIZE * sample_log_uniform(rng, 0.8, 1.5))
     padding = photo_size // 6
-    centre = (CROP_SIZE / 2, CROP_SIZE / 2)
-    transform = cv2.getRotationMatrix2D(centre, rng.normal(0, 4), photo_size / CROP_SIZE)
+    center = (CROP_SIZE / 2, CROP_SIZE / 2)
+    transform = cv2.getRotationMatrix2D(center, rng.normal(0, 4), photo_size / CROP_SIZE)
     transform[:, 2] += (photo_size + padding - CROP_SIZE) / 2
     photo = warp_image(image, transform, photo_size + padding, cv2.INTER_CUBIC)
     decoded = np.asarray(cv2.imdecode(encode_jpeg(photo, quality), cv2.IMREAD_GRAYSCALE))

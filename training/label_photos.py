@@ -20,7 +20,7 @@ PARTLY_LABELLED_SET_NAME = "closeups"
 
 
 def detect_peaks(network: keras.Model, image: Array) -> Array:
-    """Return the rows of `extract_peaks`, with confidences and integer pixel centres."""
+    """Return the rows of `extract_peaks`, with confidences and integer pixel centers."""
     padded = np.pad(image, [(0, -length % 16) for length in image.shape], mode="edge")
     images = padded[None, :, :, None].astype(np.float32)
     peaks: Array = extract_peaks(images, predict_maps(network, images), padded.size // 64).numpy()

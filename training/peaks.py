@@ -31,7 +31,7 @@ def get_local_extremes(images: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
 def extract_peaks(images: tf.Tensor, maps: tf.Tensor, peak_count: int) -> tf.Tensor:
     """Return rows of (x, y, logit, shading x, shading y, convexity, contrast), highest logit first.
 
-    `images` and `maps` are batches of one. The centre of the top left image pixel is (0.5, 0.5).
+    `images` and `maps` are batches of one. The center of the top left image pixel is (0.5, 0.5).
     """
     # The converter would quantize a slice here, so a convolution selects the first channel.
     selector = tf.reshape(tf.one_hot(0, OUTPUT_CHANNEL_COUNT), (1, 1, -1, 1))

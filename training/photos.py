@@ -28,7 +28,7 @@ def read_photo(path: Path) -> Array:
 
 
 def read_cells(photo_path: Path) -> Array:
-    """Return one row of (centre x, centre y, width, height, dots) for each labelled cell."""
+    """Return one row of (center x, center y, width, height, dots) for each labelled cell."""
     labels = json.loads(photo_path.with_suffix(".json").read_text(encoding="utf-8"))
     return np.array(labels["cells"], dtype=np.float64).reshape(-1, 5)
 

@@ -54,15 +54,15 @@ def sample_verso_profile(rng: Generator, profile: DotProfile) -> DotProfile:
 def stamp_dots(rng: Generator, shape: Shape, positions: Array, profile: DotProfile) -> Array:
     """Return a map of `shape` with one bump of `profile` at each of `positions`."""
     stamp_shape = (len(positions), 1, 1)
-    centres = positions * PIXELS_PER_MM + rng.normal(0, profile.variation * 2, positions.shape)
+    centers = positions * PIXELS_PER_MM + rng.normal(0, profile.variation * 2, positions.shape)
     offsets = np.arange(-STAMP_RADIUS, STAMP_RADIUS + 1)
-    centre_x, centre_y = centres[:, 0].reshape(stamp_shape), centres[:, 1].reshape(stamp_shape)
+    center_x, center_y = centers[:, 0].reshape(stamp_shape), centers[:, 1].reshape(stamp_shape)
     x, y = np.broadcast_arrays(
-        np.rint(centre_x).astype(int) + offsets[None, None, :],
-        np.rint(centre_y).astype(int) + offsets[None, :, None],
+        np.rint(center_x).astype(int) + offsets[None, None, :],
+        np.rint(center_y).astype(int) + offsets[None, :, None],
     )
     radii = profile.radius * PIXELS_PER_MM * rng.normal(1, profile.variation / 3, (2, *stamp_shape))
-    distances = np.minimum(np.hypot((x - centre_x) / radii[0], (y - centre_y) / radii[1]), 1)
+    distances = np.minimum(np.hypot((x - center_x) / radii[0], (y - center_y) / radii[1]), 1)
     heights = profile.height * np.clip(rng.normal(1, profile.variation, stamp_shape), 0.4, 1.4)
     stamps = heights * (1 - distances**profile.flatness) ** profile.taper
     is_inside = (x >= 0) & (x < shape[1]) & (y >= 0) & (y < shape[0]) & (distances < 1)

@@ -12,7 +12,7 @@ from training.rendering.relief import PIXELS_PER_MM
 from training.rendering.sheet import Sheet, render_sheet
 from training.rendering.surfaces import SurfaceRenderer, render_wood
 
-Colour = tuple[int, int, int]
+Color = tuple[int, int, int]
 CAMERA_GAMMA = 0.6
 BINDER_HOLE_RADIUS_MM = 3
 BINDER_HOLE_MARGIN_MM = 8
@@ -25,12 +25,12 @@ class Scene:
     zoom: float = 0.88
     # Clockwise rotation of the sheet in the photo.
     rotation_degrees: float = 2
-    # Relative change of the camera distance from the sheet's centre to its right and bottom edges.
+    # Relative change of the camera distance from the sheet's center to its right and bottom edges.
     perspective: tuple[float, float] = (0.01, -0.03)
     # Displacement of the middle of a line, as on a page that bulges out of a book.
     curl_mm: float = 0
-    paper_rgb: Colour = (226, 223, 215)
-    table_rgb: Colour = (104, 72, 48)
+    paper_rgb: Color = (226, 223, 215)
+    table_rgb: Color = (104, 72, 48)
     render_table: SurfaceRenderer = render_wood
     exposure: float = 1
     shadow_depth: float = 0
@@ -45,8 +45,8 @@ def project_corners(sheet: Sheet, scene: Scene) -> Array:
     depths = 1 + signs @ np.array(scene.perspective)
     corners = signs * [sheet.width, sheet.height] / depths[:, None]
     corners = corners @ create_rotation(np.radians(scene.rotation_degrees)).T
-    centre = np.array(scene.photo_size) / 2
-    return centre + corners * scene.zoom / (abs(corners) / centre).max()
+    center = np.array(scene.photo_size) / 2
+    return center + corners * scene.zoom / (abs(corners) / center).max()
 
 
 def get_sheet_coordinates(sheet: Sheet, scene: Scene) -> tuple[Array, Array]:
@@ -64,8 +64,8 @@ def get_sheet_coordinates(sheet: Sheet, scene: Scene) -> tuple[Array, Array]:
 
 def punch_binder_holes(paper_mask: Array) -> None:
     for share in (0.14, 0.5, 0.86):
-        centre = (BINDER_HOLE_MARGIN_MM * PIXELS_PER_MM, round(share * paper_mask.shape[0]))
-        cv2.circle(paper_mask, centre, BINDER_HOLE_RADIUS_MM * PIXELS_PER_MM, (0,), -1)
+        center = (BINDER_HOLE_MARGIN_MM * PIXELS_PER_MM, round(share * paper_mask.shape[0]))
+        cv2.circle(paper_mask, center, BINDER_HOLE_RADIUS_MM * PIXELS_PER_MM, (0,), -1)
 
 
 def render_photo(rng: Generator, sheet: Sheet, scene: Scene) -> Array:

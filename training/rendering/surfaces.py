@@ -43,9 +43,9 @@ def render_clutter(rng: Generator, shape: Shape) -> Array:
     """Overlap ellipses and bars of all sizes, which gives the corners and glints of a room."""
     levels = np.full(shape, 128, np.uint8)
     for _ in range(rng.integers(30, 400)):
-        centre = (rng.uniform(0, shape[1]), rng.uniform(0, shape[0]))
+        center = (rng.uniform(0, shape[1]), rng.uniform(0, shape[0]))
         size = (sample_log_uniform(rng, 3, 80), sample_log_uniform(rng, 8, 200))
-        box, level = (centre, size, rng.uniform(0, 180)), (int(rng.integers(20, 230)),)
+        box, level = (center, size, rng.uniform(0, 180)), (int(rng.integers(20, 230)),)
         if rng.random() < 0.5:
             cv2.ellipse(levels, box, level, -1, cv2.LINE_AA)
         else:

@@ -16,8 +16,8 @@ from training.rendering.text import sample_english
 
 COLUMN_COUNT = 27
 MAX_LINE_COUNT = 25
-PAPER_COLOURS = ((228, 228, 230), (226, 221, 208), (214, 186, 138), (190, 214, 226))
-TABLE_COLOURS = ((104, 72, 48), (48, 48, 54), (150, 112, 72), (70, 98, 84), (128, 126, 124))
+PAPER_COLORS = ((228, 228, 230), (226, 221, 208), (214, 186, 138), (190, 214, 226))
+TABLE_COLORS = ((104, 72, 48), (48, 48, 54), (150, 112, 72), (70, 98, 84), (128, 126, 124))
 
 
 def sample_scene(rng: Generator) -> Scene:
@@ -28,8 +28,8 @@ def sample_scene(rng: Generator) -> Scene:
         rotation_degrees=90 * quarter_turn_count + rng.normal(0, 5),
         perspective=(rng.normal(0, 0.03), rng.normal(0, 0.05)),
         curl_mm=rng.normal(0, 1.5),
-        paper_rgb=sample_item(rng, PAPER_COLOURS),
-        table_rgb=sample_item(rng, TABLE_COLOURS),
+        paper_rgb=sample_item(rng, PAPER_COLORS),
+        table_rgb=sample_item(rng, TABLE_COLORS),
         render_table=sample_surface_renderer(rng),
         exposure=rng.uniform(0.6, 1),
         shadow_depth=rng.uniform(0.2, 0.5) if rng.random() < 0.3 else 0,
