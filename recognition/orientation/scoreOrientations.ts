@@ -2,7 +2,6 @@ import { groups, least } from "d3-array";
 
 import { BLANK_CELL } from "@/braille/dots";
 import { translateCells } from "@/braille/translateCells";
-import type { BrailleCell } from "@/braille/types";
 import { selectAcceptedDots } from "@/recognition/dots/acceptedDots";
 import type { DotLattice } from "@/recognition/dots/dotLattice";
 import { getCentroid, normalizeDots } from "@/recognition/grid/fitGrid";
