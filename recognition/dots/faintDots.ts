@@ -7,7 +7,7 @@ import { getRegionProximity, type DotRegion } from "./dotRegions";
 
 const MIN_REFERENCE_CONFIDENCE = 0.8;
 /** A dot with less than this share of the contrast of the dots near it is discounted. */
-const MIN_CONTRAST_RATIO = 0.65;
+const MIN_CONTRAST_RATIO = 0.55;
 /** Log-odds lost for each halving of the contrast below that. */
 const HALVING_PENALTY = 3;
 

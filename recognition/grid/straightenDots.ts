@@ -17,7 +17,7 @@ import {
 import type { CellSpacing, GridDot } from "./types";
 
 /** Each fit straightens the rows enough for the next one to pair dots that are farther apart. */
-const PAGE_PAIR_DISTANCES = [1.3, 3.1, 10];
+const PAGE_PAIR_DISTANCES = [1.3, 6, 10, 18];
 const ALIGNMENT_TOLERANCE = 0.4;
 const PERIOD_TOLERANCE = 0.35;
 /** Beyond any page. A stray dot near the horizon of the perspective maps to any distance. */
