@@ -8,9 +8,8 @@ const BINS_PER_PITCH = 10;
 /** A dot counts toward a row with a weight that falls to zero at this distance. */
 const ROW_RADIUS = 0.5;
 /** A line that uses only one or two rows, such as "a b c", is taken to use the upper ones. */
-const ROW_WEIGHTS = [
-  1, 0.98, 0.96,
-]; /** Above 1, so that one line of three rows outscores two lines that share those rows. */
+const ROW_WEIGHTS = [1, 0.98, 0.96];
+/** Above 1, so that one line of three rows outscores two lines that share those rows. */
 const SCORE_EXPONENT = 1.2;
 
 const MIN_LINE_DISTANCE = 2.8;
@@ -19,7 +18,7 @@ const CROWDED_DISTANCE_RATIO = 0.79;
 const STANDARD_LINE_PITCH = 4.05;
 const LINE_PITCHES = range(3.2, 6.4, 0.05);
 const UNUSUAL_PITCH_DISCOUNT = 0.3;
-/** Every gap between two real lines has the same say in the line pitch. */
+/** Every gap between two real lines has the same weight in the line pitch estimate. */
 const MAX_GAP_WEIGHT = 8;
 
 // Costs are in dots: a line is kept if its dots outweigh them.
@@ -45,6 +44,7 @@ function findCandidates(dots: readonly GridDot[]): LineCandidate[] {
   const [minY = 0, maxY = 0] = extent(dots, (dot) => dot.y);
   const originY = minY - ROW_WEIGHTS.length;
   const counts = new Float64Array(Math.ceil((maxY - originY + 1) * BINS_PER_PITCH));
+  // Cubing the confidence keeps weak detections from forming a line.
   for (const dot of dots)
     counts[Math.round((dot.y - originY) * BINS_PER_PITCH)] += dot.confidence ** 3;
 
